@@ -1,0 +1,119 @@
+import { Mutex } from 'async-mutex';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { splitIntoBatches } from '../../utils/batches';
+import type { RecordStorage, WriteResult } from './createRecordStorage';
+import type { ReadResult, RecordFormat } from './recordFormat';
+
+/** Small enough that parsing and validating one batch fits in a frame. */
+const READ_BATCH_SIZE = 25;
+/** Subscribers sort and group all records, so a long read notifies them only this often. */
+const BATCHES_PER_NOTIFICATION = 40;
+
+export interface CollectionState<T> {
+  /** The records read or written so far, by id. Complete once `loadStatus` is `loaded`. */
+  records: ReadonlyMap<string, T>;
+  loadStatus: 'idle' | 'loading' | 'loaded' | 'failed';
+}
+
+export type UpdateResult = WriteResult | { kind: 'not_found' };
+
+/** Records of one format, one storage key each. `state` changes only after a successful write. */
+export interface CollectionStore<T> {
+  state: StoreApi<CollectionState<T>>;
+  /** Reads every record in batches, newest first. Does nothing once they are loaded. */
+  loadAllRecords(): Promise<void>;
+  loadRecord(id: string): Promise<ReadResult<T>>;
+  saveRecord(record: T): Promise<WriteResult>;
+  /** Serialized read-modify-write. Writes nothing if `update` returns its argument. */
+  updateRecord(id: string, update: (current: T) => T): Promise<UpdateResult>;
+  removeRecord(id: string): Promise<WriteResult>;
+}
+
+export function createCollectionStore<T extends { id: string }>(
+  storage: RecordStorage,
+  format: RecordFormat<T>,
+): CollectionStore<T> {
+  const keyPrefix = `${format.name}:`;
+  const cache = new Map<string, T>();
+  const state = createStore<CollectionState<T>>(() => ({ records: new Map(), loadStatus: 'idle' }));
+  const accessMutex = new Mutex();
+  const loadMutex = new Mutex();
+
+  function publishRecords(): void {
+    state.setState({ records: new Map(cache) });
+  }
+
+  async function readBatch(keys: string[]): Promise<void> {
+    for (const record of await storage.readRecords(format, keys)) {
+      if (!cache.has(record.id)) cache.set(record.id, record);
+    }
+  }
+
+  async function readAllRecords(): Promise<void> {
+    if (state.getState().loadStatus === 'loaded') return;
+    state.setState({ loadStatus: 'loading' });
+
+    const keys = await storage.listKeys(keyPrefix);
+    if (keys === null) {
+      state.setState({ loadStatus: 'failed' });
+      return;
+    }
+
+    // Ids are UUIDv7, so descending key order is newest first.
+    const batches = splitIntoBatches(keys.sort().reverse(), READ_BATCH_SIZE);
+    for (const [index, batch] of batches.entries()) {
+      await accessMutex.runExclusive(() => readBatch(batch));
+      if (index % BATCHES_PER_NOTIFICATION === 0) publishRecords();
+    }
+    state.setState({ records: new Map(cache), loadStatus: 'loaded' });
+  }
+
+  async function readRecord(id: string): Promise<ReadResult<T>> {
+    const cachedRecord = cache.get(id);
+    if (cachedRecord) return { kind: 'found', record: cachedRecord };
+
+    const result = await storage.readRecord(format, keyPrefix + id);
+    if (result.kind === 'found') {
+      cache.set(id, result.record);
+      publishRecords();
+    }
+    return result;
+  }
+
+  async function writeRecord(record: T): Promise<WriteResult> {
+    const result = await storage.writeRecord(format, keyPrefix + record.id, record);
+    if (result.kind === 'saved') {
+      cache.set(record.id, record);
+      publishRecords();
+    }
+    return result;
+  }
+
+  async function applyUpdate(id: string, update: (current: T) => T): Promise<UpdateResult> {
+    const current = await readRecord(id);
+    if (current.kind === 'not_found') return current;
+    if (current.kind === 'unreadable') return { kind: 'write_failed' };
+
+    const record = update(current.record);
+    return record === current.record ? { kind: 'saved' } : writeRecord(record);
+  }
+
+  async function applyRemoval(id: string): Promise<WriteResult> {
+    const result = await storage.removeRecord(keyPrefix + id);
+    if (result.kind === 'saved') {
+      cache.delete(id);
+      publishRecords();
+    }
+    return result;
+  }
+
+  return {
+    state,
+    loadAllRecords: () => loadMutex.runExclusive(readAllRecords),
+    loadRecord: (id) => accessMutex.runExclusive(() => readRecord(id)),
+    saveRecord: (record) => accessMutex.runExclusive(() => writeRecord(record)),
+    updateRecord: (id, update) => accessMutex.runExclusive(() => applyUpdate(id, update)),
+    removeRecord: (id) => accessMutex.runExclusive(() => applyRemoval(id)),
+  };
+}
