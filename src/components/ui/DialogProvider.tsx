@@ -1,0 +1,114 @@
+import { createContext, use, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Button } from './Button';
+import { ListCard } from './Card';
+import { Dialog, type DialogProps } from './Dialog';
+import type { IconName } from './Icon';
+import { Column } from './layout';
+import { ListRow, RadioRow } from './ListRow';
+
+type DialogText = Pick<DialogProps, 'title' | 'message' | 'dismissLabel'>;
+
+interface ConfirmRequest extends DialogText {
+  confirmLabel: string;
+  isDangerous?: boolean;
+}
+
+export interface DialogOption<T> {
+  value: T;
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+}
+
+interface SelectRequest<T> extends DialogText {
+  options: readonly DialogOption<T>[];
+  /** When defined, the options are radio buttons; otherwise they are a menu. */
+  selectedValue?: T;
+}
+
+export interface Dialogs {
+  showMessage(request: DialogText): Promise<void>;
+  confirmAction(request: ConfirmRequest): Promise<boolean>;
+  /** Resolves to undefined if the dialog is dismissed. */
+  selectOption<const T>(request: SelectRequest<T>): Promise<T | undefined>;
+}
+
+type QueueUpdate = (queue: DialogProps[]) => DialogProps[];
+
+function createDialogs(updateQueue: (update: QueueUpdate) => void): Dialogs {
+  function openDialog<T>(
+    text: DialogText,
+    renderContent?: (closeDialog: (result: T) => void) => ReactNode,
+  ): Promise<T | undefined> {
+    Keyboard.dismiss();
+    return new Promise((resolve) => {
+      function closeDialog(result?: T): void {
+        updateQueue((queue) => queue.filter((queued) => queued !== dialog));
+        resolve(result);
+      }
+      const dialog = {
+        ...text,
+        onDismiss: (): void => closeDialog(),
+        children: renderContent?.(closeDialog),
+      };
+      updateQueue((queue) => [...queue, dialog]);
+    });
+  }
+
+  return {
+    showMessage: (text) => openDialog<void>({ dismissLabel: 'OK', ...text }),
+
+    async confirmAction({ confirmLabel, isDangerous, ...text }) {
+      const result = await openDialog<true>(text, (closeDialog) => (
+        <Button
+          variant={isDangerous ? 'danger' : 'primary'}
+          label={confirmLabel}
+          onPress={() => closeDialog(true)}
+        />
+      ));
+      return result ?? false;
+    },
+
+    selectOption: ({ options, selectedValue, ...text }) =>
+      openDialog(text, (closeDialog) => (
+        <ListCard>
+          {options.map(({ value, ...row }, index) =>
+            selectedValue === undefined ? (
+              <ListRow key={index} {...row} onPress={() => closeDialog(value)} />
+            ) : (
+              <RadioRow
+                key={index}
+                {...row}
+                isChecked={value === selectedValue}
+                onPress={() => closeDialog(value)}
+              />
+            ),
+          )}
+        </ListCard>
+      )),
+  };
+}
+
+const DialogContext = createContext<Dialogs | null>(null);
+
+/** Shows requested dialogs one at a time, in order. */
+export function DialogProvider({ children }: { children: ReactNode }): ReactNode {
+  const [[currentDialog], updateQueue] = useState<DialogProps[]>([]);
+  const [dialogs] = useState(() => createDialogs(updateQueue));
+  return (
+    <DialogContext value={dialogs}>
+      <Column isFlexible collapsable={false} aria-hidden={currentDialog !== undefined}>
+        {children}
+      </Column>
+      {currentDialog && <Dialog {...currentDialog} />}
+    </DialogContext>
+  );
+}
+
+export function useDialogs(): Dialogs {
+  const dialogs = use(DialogContext);
+  if (!dialogs) throw new Error('useDialogs requires a DialogProvider ancestor');
+  return dialogs;
+}

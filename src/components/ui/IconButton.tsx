@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ColorName } from '../../config/theme';
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface IconButtonProps extends TouchableProps {
+  icon: IconName;
+  accessibilityLabel: string;
+  color?: ColorName;
+}
+
+export function IconButton({
+  icon,
+  accessibilityLabel,
+  color,
+  style,
+  ...props
+}: IconButtonProps): ReactNode {
+  return (
+    <Touchable aria-label={accessibilityLabel} style={[styles.button, style]} {...props}>
+      <Icon name={icon} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ button: { alignItems: 'center', justifyContent: 'center' } });

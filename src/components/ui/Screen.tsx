@@ -1,0 +1,102 @@
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardToolbar } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MIN_TOUCH_TARGET, SPACING } from '../../config/theme';
+import { Row, SplitRow } from './layout';
+import { Text } from './Text';
+import { createThemedStyles } from './useTheme';
+
+/** Keeps the focused field, its error and its suggestions above the keyboard's toolbar. */
+const KEYBOARD_OFFSET = 128;
+
+interface ScreenProps {
+  children: ReactNode;
+  /** The screen's main actions, fixed above the home indicator. */
+  footer?: ReactNode;
+}
+
+/** A stack screen whose content handles its own scrolling. */
+export function FixedScreen({ children, footer }: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, !footer && { paddingBottom: bottom }]}>
+      <View style={styles.screen}>{children}</View>
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: bottom + SPACING.md }]}>{footer}</View>
+      )}
+    </View>
+  );
+}
+
+export function Screen({
+  children,
+  footer,
+  scrollRef,
+}: ScreenProps & { scrollRef?: Ref<ScrollView> }): ReactNode {
+  return (
+    <FixedScreen footer={footer}>
+      <ScrollView ref={scrollRef} tabIndex={0} contentContainerStyle={screenStyles.content}>
+        {children}
+      </ScrollView>
+    </FixedScreen>
+  );
+}
+
+/** A screen with text inputs. Its toolbar adds Next and Done, which number pads lack. */
+export function FormScreen({ children, footer }: ScreenProps): ReactNode {
+  return (
+    <>
+      <FixedScreen footer={footer}>
+        <KeyboardAwareScrollView bottomOffset={KEYBOARD_OFFSET} keyboardShouldPersistTaps="handled">
+          <View style={screenStyles.content}>{children}</View>
+        </KeyboardAwareScrollView>
+      </FixedScreen>
+      <KeyboardToolbar />
+    </>
+  );
+}
+
+interface TabScreenProps {
+  title: string;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** A tab's root screen, with a large title. Its content handles its own scrolling. */
+export function TabScreen({ title, actions, children }: TabScreenProps): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, { paddingTop: top }]}>
+      <SplitRow style={styles.tabHeader}>
+        <Text role="heading" variant="screenTitle">
+          {title}
+        </Text>
+        <Row style={styles.tabActions}>{actions}</Row>
+      </SplitRow>
+      {children}
+    </View>
+  );
+}
+
+export const screenStyles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
+  listControls: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tabHeader: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  tabActions: { minHeight: MIN_TOUCH_TARGET },
+}));

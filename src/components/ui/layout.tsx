@@ -1,0 +1,57 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import { SPACING } from '../../config/theme';
+
+interface ColumnProps extends ViewProps {
+  gap?: keyof typeof SPACING;
+  /** Takes the remaining space of the parent. */
+  isFlexible?: boolean;
+}
+
+export function Column({ gap, isFlexible, style, ...props }: ColumnProps): ReactNode {
+  return (
+    <View style={[gap && { gap: SPACING[gap] }, isFlexible && styles.flexible, style]} {...props} />
+  );
+}
+
+export function Row({ gap = 'sm', style, ...props }: ColumnProps): ReactNode {
+  return <Column gap={gap} style={[styles.row, style]} {...props} />;
+}
+
+/** A row whose children move to the next line when they do not fit. */
+export function WrapRow({ style, ...props }: ColumnProps): ReactNode {
+  return <Row style={[styles.wrapping, style]} {...props} />;
+}
+
+/** A wrapping row with its first child at the start and its last child at the end. */
+export function SplitRow({ style, ...props }: ColumnProps): ReactNode {
+  return <WrapRow style={[styles.split, style]} {...props} />;
+}
+
+interface GridProps {
+  columnCount: 2 | 3;
+  children: ReactNode;
+}
+
+/** Equal columns. A cell whose content is wider, as with large text, pushes the next one down. */
+export function Grid({ columnCount, children }: GridProps): ReactNode {
+  const minWidth = columnCount === 2 ? '48%' : '31%';
+  return (
+    <View style={styles.grid}>
+      {Children.map(
+        children,
+        (child) => child && <View style={[styles.cell, { minWidth }]}>{child}</View>,
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  flexible: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap' },
+  split: { justifyContent: 'space-between', rowGap: 0 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.md },
+  cell: { flexGrow: 1, maxWidth: '100%' },
+});
