@@ -51,7 +51,7 @@ class CachingClient:
     def __init__(self, http_client: httpx2.AsyncClient, base_url: str) -> None:
         self._http_client = http_client
         self._base_url = base_url.rstrip("/")
-        self._entries = TTLCache[str, CacheEntry](
+        self._entries: TTLCache[str, CacheEntry] = TTLCache(
             MAX_CACHE_SIZE_BYTES, RETENTION_SECONDS, getsizeof=lambda entry: len(entry.content)
         )
         self._locks = WeakValueDictionary[str, asyncio.Lock]()
