@@ -3,6 +3,23 @@ import type { Product } from '../catalog/productSchema';
 
 type Criteria = Omit<Selector, 'except'>;
 
+/** A custom product may have a subcategory or formulation but no ingredient that carries the tag. */
+const IMPLIED_TAGS = new Map([
+  ['OIL', 'oil'],
+  ['crop_oil', 'oil'],
+  ['methylated_seed_oil', 'oil'],
+  ['high_surfactant_oil', 'oil'],
+  ['acidifier', 'acidifier'],
+]);
+
+function hasTag(product: Product, tag: string): boolean {
+  return (
+    product.tags.includes(tag) ||
+    IMPLIED_TAGS.get(product.formulation) === tag ||
+    IMPLIED_TAGS.get(product.subcategory ?? '') === tag
+  );
+}
+
 function hasCommonValue(first: readonly string[], second: readonly string[]): boolean {
   return first.some((value) => second.includes(value));
 }
@@ -17,7 +34,7 @@ function matchesEveryCriterion(product: Product, criteria: Criteria): boolean {
     (!subcategories || subcategories.includes(product.subcategory ?? '')) &&
     (!ingredients || hasCommonValue(product.activeIngredients, ingredients)) &&
     (!moaGroups || hasCommonValue(product.moaGroups, moaGroups)) &&
-    (!tags || hasCommonValue(product.tags, tags))
+    (!tags || tags.some((tag) => hasTag(product, tag)))
   );
 }
 
