@@ -2,10 +2,11 @@ import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 import { useState, type CSSProperties, type ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
 
 import type { DateTimePickerProps } from '../../../src/components/native/NativeComponents';
 import { mergePickedValue } from '../../../src/components/native/mergePickedValue';
+import { useTheme } from '../../../src/components/ui/useTheme';
+import { FONTS, MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../../src/config/theme';
 
 const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
@@ -13,18 +14,12 @@ const INPUT_STYLE: CSSProperties = {
   boxSizing: 'border-box',
   width: '100%',
   minWidth: 0,
-  minHeight: 48,
-  padding: '0 12px',
-  border: '1px solid #87938A',
-  borderRadius: 12,
-  fontFamily: 'Barlow-Medium',
+  minHeight: MIN_TOUCH_TARGET,
+  paddingInline: SPACING.md,
+  borderRadius: RADIUS.input,
+  fontFamily: FONTS.medium,
   fontSize: 16,
 };
-
-const COLOR_STYLES = {
-  light: { colorScheme: 'light', background: '#FFFFFF', color: '#13201A' },
-  dark: { colorScheme: 'dark', background: '#16211B', color: '#EEF3EC' },
-} satisfies Record<string, CSSProperties>;
 
 export function PreviewDateTimePicker({
   mode,
@@ -32,7 +27,7 @@ export function PreviewDateTimePicker({
   accessibilityLabel,
   onChange,
 }: DateTimePickerProps): ReactElement {
-  const colorStyle = useColorScheme() === 'dark' ? COLOR_STYLES.dark : COLOR_STYLES.light;
+  const { colors, isDark } = useTheme();
   // A partly typed input reports '', which must not be reset to `value` while it has focus.
   const [isIncomplete, setIsIncomplete] = useState(false);
 
@@ -49,7 +44,13 @@ export function PreviewDateTimePicker({
       value={isIncomplete ? '' : format(value, INPUT_FORMATS[mode])}
       onChange={(event) => handleChange(event.target.value)}
       onBlur={() => setIsIncomplete(false)}
-      style={{ ...INPUT_STYLE, ...colorStyle }}
+      style={{
+        ...INPUT_STYLE,
+        border: `1px solid ${colors.inputBorder}`,
+        background: colors.surface,
+        color: colors.text,
+        colorScheme: isDark ? 'dark' : 'light',
+      }}
     />
   );
 }

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Line, Rect } from 'react-native-svg';
+
+import { useTheme } from '../../../src/components/ui/useTheme';
 
 const PALETTES = {
   light: { field: '#CBDDB0', markedField: '#B3CF94', bareField: '#E2D9AE', road: '#FFFFFF' },
@@ -9,7 +11,7 @@ const PALETTES = {
 
 /** A drawn field grid with a marker; it does not depend on the coordinates. */
 export function PreviewMap(): ReactElement {
-  const palette = useColorScheme() === 'dark' ? PALETTES.dark : PALETTES.light;
+  const palette = useTheme().isDark ? PALETTES.dark : PALETTES.light;
   return (
     <Svg width="100%" height="100%" style={StyleSheet.absoluteFill} aria-hidden>
       <Rect width="100%" height="100%" fill={palette.field} />
