@@ -53,6 +53,9 @@ def serve_development(port: Annotated[int, typer.Option()]) -> None:
         factory=True,
         host="0.0.0.0",
         port=port,
+        # On Ctrl+C both the terminal and `concurrently` send SIGINT. The second signal would abort
+        # the lifespan handler, which only closes connections, with a traceback.
+        lifespan="off",
         reload=True,
         reload_dirs=[str(SERVER_DIRECTORY / "tankside")],
     )
