@@ -2,18 +2,16 @@ from pydantic import AwareDatetime, Field
 
 from tankside.schemas import CamelCaseModel
 
-MAX_WIND_SPEED_MPH = 300
-
 
 class Weather(CamelCaseModel):
     """A forecast for one location and hour. Wind is at 10 m above the ground."""
 
-    wind_speed_mph: float = Field(ge=0, le=MAX_WIND_SPEED_MPH)
+    wind_speed_mph: float = Field(ge=0, le=200)
     wind_dir_deg: int | None = Field(
         ge=0, le=359, description="The direction that the wind comes from; null if calm or unknown."
     )
-    gust_mph: float | None = Field(ge=0, le=MAX_WIND_SPEED_MPH)
-    temp_f: float = Field(ge=-150, le=150)
+    gust_mph: float | None = Field(ge=0, le=250)
+    temp_f: float = Field(ge=-76, le=140)
     humidity_pct: float | None = Field(ge=0, le=100)
     condition_code: int = Field(description="WMO weather code; -1 if unknown.")
     condition_text: str
