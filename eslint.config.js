@@ -1,11 +1,23 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 const TEST_FILES = ['test/**', 'e2e/**', '**/*.test.*'];
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', '**/.venv', 'ios', 'android', '**/*.generated.ts']),
   expoConfig,
+  {
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,

@@ -154,3 +154,10 @@ export const TEXT_STYLES = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** These variants are already at least twice the body size, and must fit a 320 pt screen. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  stopwatch: 1,
+  display: 1.2,
+  screenTitle: 1.5,
+};

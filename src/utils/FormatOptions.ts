@@ -5,4 +5,6 @@ export interface FormatOptions {
   unitSystem: UnitSystem;
   decimalSeparator: '.' | ',';
   uses24HourClock: boolean;
+  /** The phone's IANA time zone. */
+  timeZone: string;
 }

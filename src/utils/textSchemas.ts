@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+import { getLengthError } from './text';
+import { MAX_NAME_LENGTH } from '../config/limits';
+
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength, { error: ({ input }) => getLengthError(String(input), maxLength) });
+}
+
+export const nameSchema = createTextSchema(MAX_NAME_LENGTH);
