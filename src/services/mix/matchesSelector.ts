@@ -28,7 +28,7 @@ function matchesEveryCriterion(product: Product, criteria: Criteria): boolean {
   const { productIds, formulations, categories, subcategories, ingredients, moaGroups, tags } =
     criteria;
   return (
-    (!productIds || productIds.includes(product.id)) &&
+    (!productIds || productIds.includes(product.originalProductId ?? product.id)) &&
     (!formulations || formulations.includes(product.formulation)) &&
     (!categories || categories.includes(product.category)) &&
     (!subcategories || subcategories.includes(product.subcategory ?? '')) &&

@@ -1,9 +1,9 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { splitIntoBatches } from '../../utils/batches';
 import type { RecordStorage, WriteResult } from './createRecordStorage';
 import type { ReadResult, RecordFormat } from './recordFormat';
+import { splitIntoBatches, type ProgressListener } from '../../utils/batches';
 
 /** Small enough that parsing and validating one batch fits in a frame. */
 const READ_BATCH_SIZE = 25;
@@ -25,6 +25,8 @@ export interface CollectionStore<T> {
   loadAllRecords(): Promise<void>;
   loadRecord(id: string): Promise<ReadResult<T>>;
   saveRecord(record: T): Promise<WriteResult>;
+  /** Stops at the first failure; the records before it stay saved. Notifies subscribers once. */
+  saveRecords(records: readonly T[], onProgress?: ProgressListener): Promise<WriteResult>;
   /** Serialized read-modify-write. Writes nothing if `update` returns its argument. */
   updateRecord(id: string, update: (current: T) => T): Promise<UpdateResult>;
   removeRecord(id: string): Promise<WriteResult>;
@@ -81,12 +83,18 @@ export function createCollectionStore<T extends { id: string }>(
     return result;
   }
 
-  async function writeRecord(record: T): Promise<WriteResult> {
-    const result = await storage.writeRecord(format, keyPrefix + record.id, record);
-    if (result.kind === 'saved') {
+  async function writeRecords(
+    records: readonly T[],
+    onProgress?: ProgressListener,
+  ): Promise<WriteResult> {
+    let result: WriteResult = { kind: 'saved' };
+    for (const [index, record] of records.entries()) {
+      result = await storage.writeRecord(format, keyPrefix + record.id, record);
+      if (result.kind !== 'saved') break;
       cache.set(record.id, record);
-      publishRecords();
+      onProgress?.((index + 1) / records.length);
     }
+    publishRecords();
     return result;
   }
 
@@ -96,7 +104,7 @@ export function createCollectionStore<T extends { id: string }>(
     if (current.kind === 'unreadable') return { kind: 'write_failed' };
 
     const record = update(current.record);
-    return record === current.record ? { kind: 'saved' } : writeRecord(record);
+    return record === current.record ? { kind: 'saved' } : writeRecords([record]);
   }
 
   async function applyRemoval(id: string): Promise<WriteResult> {
@@ -112,7 +120,9 @@ export function createCollectionStore<T extends { id: string }>(
     state,
     loadAllRecords: () => loadMutex.runExclusive(readAllRecords),
     loadRecord: (id) => accessMutex.runExclusive(() => readRecord(id)),
-    saveRecord: (record) => accessMutex.runExclusive(() => writeRecord(record)),
+    saveRecord: (record) => accessMutex.runExclusive(() => writeRecords([record])),
+    saveRecords: (records, onProgress) =>
+      accessMutex.runExclusive(() => writeRecords(records, onProgress)),
     updateRecord: (id, update) => accessMutex.runExclusive(() => applyUpdate(id, update)),
     removeRecord: (id) => accessMutex.runExclusive(() => applyRemoval(id)),
   };

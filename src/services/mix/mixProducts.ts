@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+import { getMixRank } from './mixRank';
+import { sortProductsByMixRank } from './sortProductsByMixRank';
+import { MAX_MIX_PRODUCT_COUNT } from '../../config/limits';
+import { productSchema, type Product } from '../catalog/productSchema';
+import { refreshProducts } from '../catalog/resolveProducts';
+import type { RecordFormat } from '../storage/recordFormat';
+
+/** The current mix: copies of its products, in mixing order. */
+export const MIX_FORMAT: RecordFormat<Product[]> = {
+  name: 'mix',
+  version: 1,
+  schema: z.array(productSchema).max(MAX_MIX_PRODUCT_COUNT),
+};
+
+export function isCustomOrder(products: readonly Product[]): boolean {
+  return sortProductsByMixRank(products).some(({ id }, index) => id !== products[index]?.id);
+}
+
+/** Returns `products` itself if the mix is full or already holds `product`. */
+export function addProduct(products: Product[], product: Product): Product[] {
+  const isDuplicate = products.some(({ id }) => id === product.id);
+  if (isDuplicate || products.length >= MAX_MIX_PRODUCT_COUNT) return products;
+  if (!isCustomOrder(products)) return sortProductsByMixRank([...products, product]);
+
+  // Keep the custom order, and insert after the last product that the guideline puts no later.
+  const index = products.findLastIndex((other) => getMixRank(other) <= getMixRank(product)) + 1;
+  return [...products.slice(0, index), product, ...products.slice(index)];
+}
+
+export function removeProduct(products: readonly Product[], productId: string): Product[] {
+  return products.filter(({ id }) => id !== productId);
+}
+
+export function moveProduct(
+  products: readonly Product[],
+  product: Product,
+  targetIndex: number,
+): Product[] {
+  const otherProducts = removeProduct(products, product.id);
+  return [...otherProducts.slice(0, targetIndex), product, ...otherProducts.slice(targetIndex)];
+}
+
+/** Applies product changes to a mix. The guideline order follows them; a custom order stays. */
+export function refreshMix(
+  products: readonly Product[],
+  availableProducts: readonly Product[],
+): Product[] {
+  const currentProducts = refreshProducts(products, availableProducts);
+  return isCustomOrder(products) ? currentProducts : sortProductsByMixRank(currentProducts);
+}
