@@ -1,5 +1,6 @@
-import { compareStrings } from '../../utils/compareStrings';
 import type { Category, Formulation, Product } from './productSchema';
+import { compareStrings } from '../../utils/compareStrings';
+import { capitalizeText, joinParts } from '../../utils/text';
 
 export const CATEGORY_LABELS: Record<Category, string> = {
   herbicide: 'Herbicide',
@@ -87,14 +88,6 @@ const MOA_SCHEME_LABELS = new Map([
   ['IRAC', CATEGORY_LABELS.insecticide],
 ]);
 
-function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
-function joinLabels(labels: readonly string[]): string {
-  return labels.filter((label) => label !== '').join(' · ');
-}
-
 export function formatSubcategory(subcategory: string): string {
   return SUBCATEGORY_LABELS.get(subcategory) ?? capitalizeText(subcategory.replace(/_/g, ' '));
 }
@@ -133,7 +126,7 @@ export function formatMoaGroups(product: Pick<Product, 'category' | 'moaGroups'>
       labels.push(`${schemeLabel} ${formatMoaCodes(codes)}`);
     }
   }
-  return joinLabels(labels);
+  return joinParts(labels);
 }
 
 /** "Herbicide · Group 15", or "Adjuvant · Water conditioner" for a product without groups. */
@@ -141,7 +134,7 @@ export function formatProductRole(
   product: Pick<Product, 'category' | 'subcategory' | 'moaGroups'>,
 ): string {
   const detail = formatMoaGroups(product) || formatSubcategory(product.subcategory ?? '');
-  return joinLabels([CATEGORY_LABELS[product.category], detail]);
+  return joinParts([CATEGORY_LABELS[product.category], detail]);
 }
 
 /** "Fomesafen, glyphosate · Syngenta". The subcategory replaces an empty ingredient list. */
@@ -151,5 +144,5 @@ export function formatProductSummary(
   const contents =
     capitalizeText(product.activeIngredients.join(', ')) ||
     formatSubcategory(product.subcategory ?? '');
-  return joinLabels([contents, product.manufacturer]);
+  return joinParts([contents, product.manufacturer]);
 }

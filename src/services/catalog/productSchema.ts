@@ -43,9 +43,15 @@ export const productSchema = z.object({
   defaultRateUnit: z.enum(RATE_UNITS),
   /** The catalog version in which the product last changed; 0 for a custom product. */
   catalogVersion: z.int().nonnegative(),
+  /** On a custom copy of a catalog product, the original's id, so that its precautions still apply. */
+  originalProductId: z.string().optional(),
 });
 
 export type Product = z.infer<typeof productSchema>;
 export type Category = Product['category'];
 export type Formulation = Product['formulation'];
 export type PhysicalForm = Product['physicalForm'];
+
+export function isPesticide({ category }: Product): boolean {
+  return category !== 'adjuvant' && category !== 'foliar_nutrition';
+}
