@@ -1,7 +1,8 @@
 // jest-expo backs expo-file-system with the library's own in-memory mock.
+import { randomUUID } from 'node:crypto';
+
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
-import { randomUUID } from 'node:crypto';
 
 import type { CreateFileResult, TextFileContent } from '../FileService';
 import { createFileService } from './createFileService';

@@ -1,0 +1,129 @@
+import { listLoadSteps, type LoadStep } from './listLoadSteps';
+import type { LoadProgress } from './loadProgressSchema';
+import { ExactDecimal, roundResidue, type Decimal } from '../../utils/decimal';
+import { formatInteger } from '../../utils/text';
+import { calculateJob, type Job } from '../sheets/calculateSheet';
+import { extractPlan, type SheetPlan } from '../sheets/sheetSchema';
+
+export function createLoadProgress(plan: SheetPlan): LoadProgress {
+  return {
+    plan: extractPlan(plan),
+    priorLoadCount: 0,
+    priorAreaAc: '0',
+    completedLoadCount: 0,
+    completedStepCount: 0,
+  };
+}
+
+/** The job for the area that was still unmixed when `progress.plan` was adopted. */
+function calculateRemainingJob({ plan, priorLoadCount, priorAreaAc }: LoadProgress): Job {
+  if (priorLoadCount === 0) return calculateJob(plan);
+  const isCovered = roundResidue(priorAreaAc).gte(roundResidue(plan.fieldSizeAc));
+  const fieldSizeAc = isCovered ? '0' : ExactDecimal.sub(plan.fieldSizeAc, priorAreaAc).toString();
+  return calculateJob({ ...plan, fieldSizeAc, residualVolumeGal: '0' });
+}
+
+export function countMixedLoads(progress: LoadProgress): number {
+  return progress.priorLoadCount + progress.completedLoadCount;
+}
+
+export function countAllLoads(progress: LoadProgress): number {
+  return progress.priorLoadCount + calculateRemainingJob(progress).tankCount;
+}
+
+/** "Load 2 of 3" for the `prefix` "Load". */
+export function formatLoadPosition(progress: LoadProgress, prefix: string): string {
+  const loadNumber = countMixedLoads(progress) + 1;
+  const loadCount = countAllLoads(progress);
+  return loadNumber > loadCount
+    ? 'All loads mixed'
+    : `${prefix} ${formatInteger(loadNumber)} of ${formatInteger(loadCount)}`;
+}
+
+export function hasStarted(progress: LoadProgress): boolean {
+  return countMixedLoads(progress) > 0 || progress.completedStepCount > 0;
+}
+
+/** Returns no steps once every load is mixed. */
+export function listCurrentSteps(progress: LoadProgress): LoadStep[] {
+  const job = calculateRemainingJob(progress);
+  let loadIndex = progress.completedLoadCount;
+  for (const group of job.loadGroups) {
+    if (loadIndex < group.loadCount) return listLoadSteps(progress.plan.lines, group, job);
+    loadIndex -= group.loadCount;
+  }
+  return [];
+}
+
+export function calculateMixedAreaAc(progress: LoadProgress): Decimal {
+  const job = calculateRemainingJob(progress);
+  let uncountedLoadCount = progress.completedLoadCount;
+  let volumeGal = new ExactDecimal(0);
+  for (const group of job.loadGroups) {
+    const loadCount = Math.min(uncountedLoadCount, group.loadCount);
+    volumeGal = volumeGal.plus(group.fillVolumeGal.times(loadCount));
+    uncountedLoadCount -= loadCount;
+  }
+  return volumeGal.div(job.sprayVolumeGpa).plus(progress.priorAreaAc);
+}
+
+export function completeStep(progress: LoadProgress): LoadProgress {
+  const completedStepCount = progress.completedStepCount + 1;
+  if (completedStepCount < listCurrentSteps(progress).length)
+    return { ...progress, completedStepCount };
+  return {
+    ...progress,
+    completedLoadCount: progress.completedLoadCount + 1,
+    completedStepCount: 0,
+  };
+}
+
+/** Loads mixed under an earlier plan cannot be reopened, since their amounts are gone. */
+export function canUndoStep(progress: LoadProgress): boolean {
+  return progress.completedLoadCount > 0 || progress.completedStepCount > 0;
+}
+
+export function undoStep(progress: LoadProgress): LoadProgress {
+  if (progress.completedStepCount > 0)
+    return { ...progress, completedStepCount: progress.completedStepCount - 1 };
+  const previousLoad = { ...progress, completedLoadCount: progress.completedLoadCount - 1 };
+  return { ...previousLoad, completedStepCount: listCurrentSteps(previousLoad).length - 1 };
+}
+
+/** Plans the unmixed area with `plan`. Valid only between loads. */
+export function replanRemainingLoads(progress: LoadProgress, plan: SheetPlan): LoadProgress {
+  return {
+    ...createLoadProgress(plan),
+    priorLoadCount: countMixedLoads(progress),
+    priorAreaAc: calculateMixedAreaAc(progress).toString(),
+  };
+}
+
+function serializeAmountInputs(plan: SheetPlan): string {
+  const { fieldSizeAc, sprayVolumeGpa, tankSizeGal, residualVolumeGal, shouldEqualizeLoads } = plan;
+  const lines = plan.lines.map(({ product, rate, rateUnit }) => [product.id, rate, rateUnit]);
+  return JSON.stringify([
+    fieldSizeAc,
+    sprayVolumeGpa,
+    tankSizeGal,
+    residualVolumeGal,
+    shouldEqualizeLoads,
+    lines,
+  ]);
+}
+
+export function haveSameAmounts(first: SheetPlan, second: SheetPlan): boolean {
+  return serializeAmountInputs(first) === serializeAmountInputs(second);
+}
+
+/** Follows `latestPlan` unless that would change an amount after loading has started. */
+export function reconcileProgress(
+  progress: LoadProgress | null,
+  latestPlan: SheetPlan,
+): LoadProgress {
+  const newProgress = createLoadProgress(latestPlan);
+  if (!progress || !hasStarted(progress)) return newProgress;
+  return haveSameAmounts(progress.plan, latestPlan)
+    ? { ...progress, plan: newProgress.plan }
+    : progress;
+}

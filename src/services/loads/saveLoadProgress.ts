@@ -1,0 +1,24 @@
+import { createTimestamp } from '../../utils/timestamps';
+import type { Services } from '../createServices';
+import type { LoadProgress } from './loadProgressSchema';
+import { isActiveLog } from '../logs/logSchema';
+import { updateLog } from '../logs/updateLog';
+import type { UpdateResult } from '../storage/createCollectionStore';
+
+/** The sheet owns the progress until a log starts from it; then the log does. */
+export interface ProgressOwner {
+  kind: 'sheet' | 'log';
+  id: string;
+}
+
+export function saveLoadProgress(
+  services: Services,
+  { kind, id }: ProgressOwner,
+  progress: LoadProgress,
+): Promise<UpdateResult> {
+  if (kind === 'sheet')
+    return services.loadProgress.saveRecord({ id, progress, updatedAt: createTimestamp() });
+  return updateLog(services, id, (log) =>
+    isActiveLog(log) ? { ...log, loadProgress: progress } : log,
+  );
+}

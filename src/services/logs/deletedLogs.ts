@@ -1,0 +1,46 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { DELETED_LOG_RETENTION_DAYS } from '../../config/limits';
+import { createLaterTimestamp } from '../../utils/timestamps';
+import type { Services } from '../createServices';
+import type { Log } from './logSchema';
+import { finishTimer } from './logTransitions';
+import { syncReminders } from './reminders';
+import { updateLog } from './updateLog';
+import type { UpdateResult } from '../storage/createCollectionStore';
+
+export type DeletedLog = Log & { deletedAt: string };
+
+/** An active log is finished first, so that restoring it cannot create a second active log. */
+export async function deleteLog(services: Services, logId: string): Promise<UpdateResult> {
+  const result = await updateLog(services, logId, (log) => ({
+    ...finishTimer(log),
+    deletedAt: createLaterTimestamp(log.updatedAt),
+  }));
+  void syncReminders(services);
+  return result;
+}
+
+export function restoreDeletedLog(services: Services, logId: string): Promise<UpdateResult> {
+  return updateLog(services, logId, (log) => ({ ...log, deletedAt: null }));
+}
+
+/** Most recently deleted first. */
+export function listDeletedLogs(logs: Iterable<Log>): DeletedLog[] {
+  return [...logs]
+    .filter((log): log is DeletedLog => log.deletedAt !== null)
+    .sort((first, second) => Date.parse(second.deletedAt) - Date.parse(first.deletedAt));
+}
+
+export function countRetentionDaysLeft({ deletedAt }: DeletedLog): number {
+  const elapsedDays = Math.floor((Date.now() - Date.parse(deletedAt)) / millisecondsInDay);
+  return DELETED_LOG_RETENTION_DAYS - Math.max(0, elapsedDays);
+}
+
+/** Loads the history, then removes the deleted logs whose retention period has ended. */
+export async function purgeExpiredLogs({ logs }: Services): Promise<void> {
+  await logs.loadAllRecords();
+  for (const log of listDeletedLogs(logs.state.getState().records.values())) {
+    if (countRetentionDaysLeft(log) <= 0) await logs.removeRecord(log.id);
+  }
+}

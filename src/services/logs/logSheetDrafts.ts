@@ -1,0 +1,23 @@
+import type { Log } from './logSchema';
+import { ExactDecimal, roundResidue } from '../../utils/decimal';
+import { duplicateSheet, type SheetDraft } from '../sheets/sheetFormValues';
+import { SHEET_RANGES } from '../sheets/sheetRanges';
+
+/** Uses the record's own lines and spray volume, which include any corrections. */
+export function duplicateLogPlan({ sheetCopy, lines, details }: Log): SheetDraft {
+  return duplicateSheet({
+    ...sheetCopy,
+    sprayVolumeGpa: details.sprayVolumeGpa ?? undefined,
+    lines,
+  });
+}
+
+/** The part of the planned field that `log` did not treat. Null if there is none. */
+export function createRemainderDraft(log: Log): (SheetDraft & { fieldSizeAc: string }) | null {
+  const { fieldName, areaTreatedAc } = log.details;
+  if (!log.sheetCopy || areaTreatedAc === null || log.lines.length === 0) return null;
+
+  const remainingAreaAc = ExactDecimal.sub(log.sheetCopy.fieldSizeAc, areaTreatedAc);
+  if (roundResidue(remainingAreaAc).lt(SHEET_RANGES.fieldSizeAc.min)) return null;
+  return { ...duplicateLogPlan(log), fieldName, fieldSizeAc: remainingAreaAc.toString() };
+}
