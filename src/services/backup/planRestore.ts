@@ -1,0 +1,66 @@
+import type { Services } from '../createServices';
+import type { Backup } from './backupSchema';
+import { findActiveLog } from '../logs/activeLog';
+import { isActiveLog, type Log } from '../logs/logSchema';
+import { finishTimer } from '../logs/logTransitions';
+import type { CollectionStore } from '../storage/createCollectionStore';
+
+export interface MergePlan<T> {
+  /** The records that are absent from the phone or newer than its version. */
+  recordsToWrite: T[];
+  addedCount: number;
+  unchangedCount: number;
+}
+
+type CollectionName =
+  'logs' | 'sheets' | 'customProducts' | 'favorites' | 'loadProgress' | 'feedbackReports';
+
+export type RestorePlan = { [Name in CollectionName]: MergePlan<Backup[Name][number]> };
+
+/** A record without `updatedAt` is only ever added. */
+function planMerge<T extends { id: string; updatedAt?: string }>(
+  store: CollectionStore<T>,
+  records: readonly T[],
+): MergePlan<T> {
+  const localRecords = store.state.getState().records;
+  const recordsToWrite = records.filter(({ id, updatedAt }) => {
+    const localRecord = localRecords.get(id);
+    if (!localRecord) return true;
+    return (
+      updatedAt &&
+      localRecord.updatedAt &&
+      Date.parse(updatedAt) > Date.parse(localRecord.updatedAt)
+    );
+  });
+  return {
+    recordsToWrite,
+    addedCount: recordsToWrite.filter(({ id }) => !localRecords.has(id)).length,
+    unchangedCount: records.length - recordsToWrite.length,
+  };
+}
+
+/** Any active log other than the phone's own ends at the time of the backup. */
+function keepOneLogActive(services: Services, logs: readonly Log[], backupTime: string): Log[] {
+  const activeLog = findActiveLog(services.logs.state.getState().records) ?? logs.find(isActiveLog);
+  return logs.map((log) => (log.id === activeLog?.id ? log : finishTimer(log, backupTime)));
+}
+
+/** Compares `backup` with the phone's records by id. Every collection must be loaded. */
+export function planRestore(services: Services, backup: Backup): RestorePlan {
+  const logs = planMerge(services.logs, backup.logs);
+  return {
+    logs: {
+      ...logs,
+      recordsToWrite: keepOneLogActive(services, logs.recordsToWrite, backup.createdAt),
+    },
+    sheets: planMerge(services.sheets, backup.sheets),
+    customProducts: planMerge(services.customProducts, backup.customProducts),
+    favorites: planMerge(services.favorites, backup.favorites),
+    feedbackReports: planMerge(services.feedbackReports, backup.feedbackReports),
+    // For a sheet that the phone already has, its own progress, or lack of it, is the true one.
+    loadProgress: planMerge(
+      services.loadProgress,
+      backup.loadProgress.filter(({ id }) => !services.sheets.state.getState().records.has(id)),
+    ),
+  };
+}
