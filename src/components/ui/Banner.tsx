@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING, type Tone } from '../../config/theme';
-import { Icon, type IconName } from './Icon';
+import { getDisclosureIcon, Icon, type IconName } from './Icon';
 import { Column } from './layout';
 import { Text } from './Text';
 import { TextButton, type TextButtonProps } from './TextButton';
 import { Touchable } from './Touchable';
 import { useTheme } from './useTheme';
+import { RADIUS, SPACING, type Tone } from '../../config/theme';
 
 export type BannerTone = Exclude<Tone, 'live'>;
 
@@ -27,7 +27,7 @@ export interface BannerProps {
   action?: TextButtonProps;
   /** Makes the whole banner a button. */
   onPress?(): void;
-  trailingIcon?: IconName;
+  isExpanded?: boolean;
 }
 
 export function Banner({
@@ -37,7 +37,7 @@ export function Banner({
   icon = DEFAULT_ICONS[tone],
   action,
   onPress,
-  trailingIcon = 'chevron-right',
+  isExpanded,
 }: BannerProps): ReactNode {
   const backgroundColor = useTheme().tones[tone].background;
   const color = tone === 'neutral' ? 'textMuted' : tone;
@@ -66,9 +66,9 @@ export function Banner({
       </View>
     );
   return (
-    <Touchable onPress={onPress} style={style}>
+    <Touchable aria-expanded={isExpanded} onPress={onPress} style={style}>
       {content}
-      <Icon name={trailingIcon} color={color} />
+      <Icon name={getDisclosureIcon(isExpanded)} color={color} />
     </Touchable>
   );
 }

@@ -2,16 +2,17 @@ import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '../../config/theme';
 import { Button } from './Button';
 import { Column } from './layout';
 import { Text } from './Text';
 import { createThemedStyles } from './useTheme';
+import { SPACING } from '../../config/theme';
 
 export interface DialogProps {
   title: string;
   message?: string;
-  dismissLabel?: string;
+  /** Null hides the dismiss button. */
+  dismissLabel?: string | null;
   onDismiss(): void;
   children?: ReactNode;
 }
@@ -51,7 +52,9 @@ export function Dialog({
             </Column>
             {children}
           </ScrollView>
-          <Button variant="text" label={dismissLabel} onPress={onDismiss} />
+          {dismissLabel !== null && (
+            <Button variant="text" label={dismissLabel} onPress={onDismiss} />
+          )}
         </View>
       </View>
     </Modal>
@@ -68,5 +71,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: SPACING.xl,
     backgroundColor: colors.surface,
   },
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 }));

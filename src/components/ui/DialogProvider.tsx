@@ -8,7 +8,10 @@ import type { IconName } from './Icon';
 import { Column } from './layout';
 import { ListRow, RadioRow } from './ListRow';
 
-type DialogText = Pick<DialogProps, 'title' | 'message' | 'dismissLabel'>;
+interface DialogText extends Pick<DialogProps, 'title' | 'message' | 'dismissLabel'> {
+  /** Ignores the backdrop and the back button. */
+  isBlocking?: boolean;
+}
 
 interface ConfirmRequest extends DialogText {
   confirmLabel: string;
@@ -50,7 +53,7 @@ function createDialogs(updateQueue: (update: QueueUpdate) => void): Dialogs {
       }
       const dialog = {
         ...text,
-        onDismiss: (): void => closeDialog(),
+        onDismiss: (): void => (text.isBlocking ? undefined : closeDialog()),
         children: renderContent?.(closeDialog),
       };
       updateQueue((queue) => [...queue, dialog]);
@@ -58,7 +61,10 @@ function createDialogs(updateQueue: (update: QueueUpdate) => void): Dialogs {
   }
 
   return {
-    showMessage: (text) => openDialog<void>({ dismissLabel: 'OK', ...text }),
+    showMessage: (text) =>
+      openDialog<void>({ ...text, dismissLabel: null }, (closeDialog) => (
+        <Button label={text.dismissLabel ?? 'OK'} onPress={closeDialog} />
+      )),
 
     async confirmAction({ confirmLabel, isDangerous, ...text }) {
       const result = await openDialog<true>(text, (closeDialog) => (

@@ -1,10 +1,16 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 
-import type { ColorName } from '../../config/theme';
 import { useTheme } from './useTheme';
+import type { ColorName } from '../../config/theme';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+/** `isExpanded` is undefined for a control that opens another screen. */
+export function getDisclosureIcon(isExpanded: boolean | undefined): IconName {
+  if (isExpanded === undefined) return 'chevron-right';
+  return isExpanded ? 'chevron-up' : 'chevron-down';
+}
 
 interface IconProps {
   name: IconName;

@@ -1,26 +1,28 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ColorName } from '../../config/theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
+import type { ColorName } from '../../config/theme';
 
 interface IconButtonProps extends TouchableProps {
   icon: IconName;
   accessibilityLabel: string;
   color?: ColorName;
+  size?: number;
 }
 
 export function IconButton({
   icon,
   accessibilityLabel,
   color,
+  size,
   style,
   ...props
 }: IconButtonProps): ReactNode {
   return (
     <Touchable aria-label={accessibilityLabel} style={[styles.button, style]} {...props}>
-      <Icon name={icon} color={color} />
+      <Icon name={icon} color={color} size={size} />
     </Touchable>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
-import { MAIN_BUTTON_HEIGHT, SPACING } from '../../config/theme';
-import { Icon, type IconName } from './Icon';
+import { getDisclosureIcon, Icon, type IconName } from './Icon';
 import { Column, SplitRow } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useTheme } from './useTheme';
+import { MAIN_BUTTON_HEIGHT, SPACING } from '../../config/theme';
 
 interface RowContentProps {
   title: string;
@@ -43,7 +43,7 @@ interface ListRowProps extends RowContentProps {
 
 export function ListRow({
   onPress,
-  trailingIcon = 'chevron-right',
+  trailingIcon,
   isExpanded,
   ...content
 }: ListRowProps): ReactNode {
@@ -56,7 +56,7 @@ export function ListRow({
   return (
     <Touchable aria-expanded={isExpanded} onPress={onPress} style={styles.row}>
       <RowContent {...content} />
-      <Icon name={trailingIcon} />
+      <Icon name={trailingIcon ?? getDisclosureIcon(isExpanded)} />
     </Touchable>
   );
 }

@@ -3,10 +3,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardToolbar } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MIN_TOUCH_TARGET, SPACING } from '../../config/theme';
 import { Row, SplitRow } from './layout';
 import { Text } from './Text';
 import { createThemedStyles } from './useTheme';
+import { MIN_TOUCH_TARGET, SPACING } from '../../config/theme';
 
 /** Keeps the focused field, its error and its suggestions above the keyboard's toolbar. */
 const KEYBOARD_OFFSET = 128;
@@ -62,21 +62,25 @@ export function FormScreen({ children, footer }: ScreenProps): ReactNode {
 interface TabScreenProps {
   title: string;
   actions?: ReactNode;
+  banner?: ReactNode;
   children: ReactNode;
 }
 
 /** A tab's root screen, with a large title. Its content handles its own scrolling. */
-export function TabScreen({ title, actions, children }: TabScreenProps): ReactNode {
+export function TabScreen({ title, actions, banner, children }: TabScreenProps): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: top }]}>
-      <SplitRow style={styles.tabHeader}>
-        <Text role="heading" variant="screenTitle">
-          {title}
-        </Text>
-        <Row style={styles.tabActions}>{actions}</Row>
-      </SplitRow>
+      <View style={styles.tabHeader}>
+        <SplitRow>
+          <Text role="heading" variant="screenTitle">
+            {title}
+          </Text>
+          <Row style={styles.tabActions}>{actions}</Row>
+        </SplitRow>
+        {banner}
+      </View>
       {children}
     </View>
   );
@@ -84,7 +88,12 @@ export function TabScreen({ title, actions, children }: TabScreenProps): ReactNo
 
 export const screenStyles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
-  listControls: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  listControls: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
 });
 
 const useStyles = createThemedStyles((colors) => ({
@@ -97,6 +106,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  tabHeader: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  tabHeader: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   tabActions: { minHeight: MIN_TOUCH_TARGET },
 }));

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
 
+import type { ListPosition } from './Card';
 import { SPACING } from '../../config/theme';
 
 const CONTENT_STYLE = {
@@ -10,6 +11,16 @@ const CONTENT_STYLE = {
 };
 // FlashList's default keeps the visible rows in place, which hides a row inserted above them.
 const SCROLL_ANCHORING = { disabled: true };
+
+/** Says whether the row at `index` starts or ends a run of rows between headers. */
+export function getSectionPosition<T>(
+  items: readonly T[],
+  index: number,
+  isHeader: (item: T) => boolean = () => false,
+): ListPosition {
+  const isBoundary = (item: T | undefined): boolean => item === undefined || isHeader(item);
+  return { isFirst: isBoundary(items[index - 1]), isLast: isBoundary(items[index + 1]) };
+}
 
 interface VirtualListProps<T> extends FlashListProps<T> {
   /** The list returns to its top whenever this changes, as after a new query. */

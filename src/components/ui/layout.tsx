@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { SPACING } from '../../config/theme';
 
@@ -7,11 +7,21 @@ interface ColumnProps extends ViewProps {
   gap?: keyof typeof SPACING;
   /** Takes the remaining space of the parent. */
   isFlexible?: boolean;
+  /** Takes the width of its content, or less if the parent row has no more. */
+  isShrinkable?: boolean;
 }
 
-export function Column({ gap, isFlexible, style, ...props }: ColumnProps): ReactNode {
+export function Column({ gap, isFlexible, isShrinkable, style, ...props }: ColumnProps): ReactNode {
   return (
-    <View style={[gap && { gap: SPACING[gap] }, isFlexible && styles.flexible, style]} {...props} />
+    <View
+      style={[
+        gap && { gap: SPACING[gap] },
+        isFlexible && styles.flexible,
+        isShrinkable && styles.shrinkable,
+        style,
+      ]}
+      {...props}
+    />
   );
 }
 
@@ -27,6 +37,18 @@ export function WrapRow({ style, ...props }: ColumnProps): ReactNode {
 /** A wrapping row with its first child at the start and its last child at the end. */
 export function SplitRow({ style, ...props }: ColumnProps): ReactNode {
   return <WrapRow style={[styles.split, style]} {...props} />;
+}
+
+interface TextColumnProps {
+  /** At the default text size. */
+  minWidth?: number;
+  children: ReactNode;
+}
+
+/** The text of a `WrapRow`. Its siblings move to the next line rather than leave it too narrow. */
+export function TextColumn({ minWidth = 120, children }: TextColumnProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return <View style={[styles.cell, { width: minWidth * fontScale }]}>{children}</View>;
 }
 
 interface GridProps {
@@ -49,6 +71,7 @@ export function Grid({ columnCount, children }: GridProps): ReactNode {
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
+  shrinkable: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrapping: { flexWrap: 'wrap' },
   split: { justifyContent: 'space-between', rowGap: 0 },

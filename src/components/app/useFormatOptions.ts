@@ -1,0 +1,12 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from './contexts';
+import type { FormatOptions } from '../../utils/FormatOptions';
+
+export function useFormatOptions(): FormatOptions {
+  const { settings, regionOptions } = useServices();
+  const unitSystem = useStore(settings.state, (state) => state.unitSystem);
+  const region = useStore(regionOptions);
+  return useMemo(() => ({ ...region, unitSystem }), [region, unitSystem]);
+}

@@ -1,0 +1,30 @@
+import type { StackParamList } from './routes';
+
+/** A screen whose title depends on its record replaces this with `Header`. */
+export const SCREEN_TITLES: Record<keyof StackParamList, string> = {
+  Tabs: 'Tankside',
+  ProductPicker: 'Add products',
+  ProductDetail: 'Product',
+  CustomProduct: 'Your own product',
+  FormProducts: 'Products and order',
+  PrecautionDetail: 'Precaution',
+  FeedbackForm: 'Missing precaution',
+  FeedbackReports: 'Your feedback',
+  SheetEditor: 'Mix sheet',
+  ShareSheet: 'Share sheet',
+  SheetImport: 'Import sheet',
+  LoadChecklist: 'Load the tank',
+  NewLog: 'Which mix?',
+  Log: 'Spray log',
+  RecordForm: 'Record details',
+  WeatherForm: 'Enter weather',
+  ShareLog: 'Share record',
+  LogFilter: 'Filter logs',
+  ExportLogs: 'Export records',
+  DeletedLogs: 'Recently deleted',
+  Purchase: 'Weather unlock',
+  Profile: 'Applicator profile',
+  Backup: 'Backup and restore',
+  Privacy: 'Your data',
+  Credits: 'Data credits',
+};
