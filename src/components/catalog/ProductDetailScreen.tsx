@@ -1,0 +1,113 @@
+import type { ReactNode } from 'react';
+
+import { FormulationBadge } from './FormulationBadge';
+import { isCustomProduct } from '../../services/catalog/customProducts';
+import {
+  CATEGORY_LABELS,
+  formatMoaGroups,
+  formatSubcategory,
+  FORMULATION_LABELS,
+  FORMULATION_SOURCE_LABELS,
+} from '../../services/catalog/productLabels';
+import type { Product } from '../../services/catalog/productSchema';
+import type { LabeledValue } from '../../utils/labeledValue';
+import { capitalizeText, joinParts } from '../../utils/text';
+import { useServices } from '../app/contexts';
+import { useCollection, useRecord } from '../app/useRecords';
+import { FavoriteButton } from '../favorites/FavoriteButton';
+import { useProductList } from '../mix/useProductList';
+import { Header } from '../navigation/Header';
+import type { ScreenProps } from '../navigation/routes';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { Card, ListCard } from '../ui/Card';
+import { Column, Row, WrapRow } from '../ui/layout';
+import { ListRow } from '../ui/ListRow';
+import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { ValueList } from '../ui/ValueList';
+
+function describeProduct(product: Product): LabeledValue[] {
+  const values = [
+    {
+      label: 'Category',
+      value: joinParts([
+        CATEGORY_LABELS[product.category],
+        formatSubcategory(product.subcategory ?? ''),
+      ]),
+    },
+    { label: 'Ingredients', value: capitalizeText(product.ingredientStatement) },
+    { label: 'Mode of action', value: formatMoaGroups(product) },
+    { label: 'Registration number', value: product.registrationNumbers.join(' or ') },
+    { label: 'Signal word', value: capitalizeText(product.signalWord ?? '') },
+    // The catalog may be out of date, so it never says that a product is not restricted.
+    { label: 'Restricted use', value: product.isRestrictedUse ? 'Yes' : 'See the label' },
+    {
+      label: 'Also sold as',
+      value: product.aliases.filter((alias) => alias !== product.name).join(', '),
+    },
+  ];
+  return values.filter(({ value }) => value !== '');
+}
+
+export function ProductDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'ProductDetail'>): ReactNode {
+  const { listName } = route.params;
+  const { customProducts, favorites } = useServices();
+  useCollection(favorites);
+  const isCustom = isCustomProduct(route.params.product);
+  const customProduct = useRecord(customProducts, isCustom ? route.params.product.id : null);
+  const product = customProduct.record ?? route.params.product;
+  const { products, toggleProduct } = useProductList(listName);
+  const isSelected = products.some(({ id }) => id === product.id);
+
+  const footer = (
+    <Button
+      variant={isSelected ? 'secondary' : 'primary'}
+      icon={isSelected ? 'minus' : 'plus'}
+      label={isSelected ? 'Remove from mix' : 'Add to mix'}
+      onPress={() => toggleProduct(product, isSelected)}
+    />
+  );
+
+  return (
+    <Screen footer={footer}>
+      <Header action={<FavoriteButton product={product} />} />
+      <Column gap="xs">
+        <Text role="heading" variant="screenTitle">
+          {product.name}
+        </Text>
+        <WrapRow>
+          {product.manufacturer !== '' && <Text color="textMuted">{product.manufacturer}</Text>}
+          {isCustom && <Badge tone="primary" label="Your own product" />}
+          {product.isRestrictedUse && <Badge tone="warning" label="Restricted use" />}
+        </WrapRow>
+      </Column>
+      <Card>
+        <Row gap="md">
+          <FormulationBadge product={product} />
+          <Text variant="title">{FORMULATION_LABELS[product.formulation]}</Text>
+        </Row>
+        <Text
+          variant="secondary"
+          color={product.formulationSource === 'uncertain' ? 'warning' : 'textMuted'}
+        >
+          {FORMULATION_SOURCE_LABELS[product.formulationSource]}
+        </Text>
+      </Card>
+      <ValueList items={describeProduct(product)} />
+      <ListCard>
+        <ListRow
+          icon="pencil-outline"
+          title={isCustom ? 'Edit or delete' : 'Copy and correct'}
+          subtitle={
+            isCustom ? undefined : 'If your label says something else, make your own version.'
+          }
+          onPress={() => navigation.navigate('CustomProduct', { baseProduct: product, listName })}
+        />
+      </ListCard>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import isEqual from 'fast-deep-equal';
+import { memo, useState, type ReactNode } from 'react';
+
+import type { Severity } from '../../services/catalog/precautionSchema';
+import type { Product } from '../../services/catalog/productSchema';
+import { findCurrentPrecautions } from '../../services/mix/findCurrentPrecautions';
+import type { PrecautionMatch } from '../../services/mix/findPrecautions';
+import { formatPrecautionTitle } from '../../services/mix/mixLabels';
+import { formatCount } from '../../utils/text';
+import { useCatalog } from '../catalog/useCatalog';
+import { useStackNavigation } from '../navigation/routes';
+import { Banner, type BannerTone } from '../ui/Banner';
+import { Column } from '../ui/layout';
+
+export const SEVERITY_TONES: Record<Severity, BannerTone> = {
+  avoid: 'danger',
+  caution: 'warning',
+  info: 'neutral',
+};
+
+/** Compares `products` by value, because a form copies them on each keystroke. */
+export const PrecautionBanners = memo(function PrecautionBanners({
+  products,
+}: {
+  products: readonly Product[];
+}): ReactNode {
+  const navigation = useStackNavigation();
+  const matches = findCurrentPrecautions(products, useCatalog());
+  const [areNotesExpanded, setAreNotesExpanded] = useState(false);
+  const notes = matches.filter(({ precaution }) => precaution.severity === 'info');
+  if (matches.length === 0) return null;
+
+  function renderMatch(match: PrecautionMatch): ReactNode {
+    const { id, severity, summary } = match.precaution;
+    return (
+      <Banner
+        key={id}
+        tone={SEVERITY_TONES[severity]}
+        title={formatPrecautionTitle(match)}
+        message={summary}
+        onPress={() => navigation.navigate('PrecautionDetail', { match })}
+      />
+    );
+  }
+
+  return (
+    <Column gap="sm">
+      {matches.filter((match) => !notes.includes(match)).map(renderMatch)}
+      {notes.length > 0 && (
+        <Banner
+          tone="neutral"
+          title={`${formatCount(notes.length, 'note')} on this mix`}
+          isExpanded={areNotesExpanded}
+          onPress={() => setAreNotesExpanded(!areNotesExpanded)}
+        />
+      )}
+      {areNotesExpanded && notes.map(renderMatch)}
+    </Column>
+  );
+}, isEqual);

@@ -1,0 +1,39 @@
+import type { Product } from '../../services/catalog/productSchema';
+import { findCurrentPrecautions } from '../../services/mix/findCurrentPrecautions';
+import { formatPrecautionTitle } from '../../services/mix/mixLabels';
+import { useCatalog } from '../catalog/useCatalog';
+import { useDialogs } from '../ui/DialogProvider';
+
+interface HazardCheck {
+  products: readonly Product[];
+  /** Hazards among these products were confirmed earlier. */
+  confirmedProducts?: readonly Product[];
+  confirmLabel: string;
+}
+
+/** Returns a function that resolves true if a mix has no new `avoid`, or the user accepts it. */
+export function useHazardConfirmation(): (check: HazardCheck) => Promise<boolean> {
+  const catalog = useCatalog();
+  const { confirmAction } = useDialogs();
+
+  function describeHazards(products: readonly Product[]): string[] {
+    return findCurrentPrecautions(products, catalog)
+      .filter(({ precaution }) => precaution.severity === 'avoid')
+      .map((match) => `${formatPrecautionTitle(match)}. ${match.precaution.message}`);
+  }
+
+  return async ({ products, confirmedProducts = [], confirmLabel }) => {
+    const confirmedHazards = describeHazards(confirmedProducts);
+    const hazards = describeHazards(products).filter(
+      (hazard) => !confirmedHazards.includes(hazard),
+    );
+    if (hazards.length === 0) return true;
+    return confirmAction({
+      title: 'This mix should be avoided',
+      message: hazards.join('\n\n'),
+      confirmLabel,
+      dismissLabel: 'Go back',
+      isDangerous: true,
+    });
+  };
+}
