@@ -1,0 +1,44 @@
+import { haveSameAmounts, reconcileProgress } from '../../services/loads/loadProgress';
+import type { LoadProgress } from '../../services/loads/loadProgressSchema';
+import type { ProgressOwner } from '../../services/loads/saveLoadProgress';
+import { getLogPlan } from '../../services/logs/createLog';
+import type { SheetPlan } from '../../services/sheets/sheetSchema';
+import { useServices } from '../app/contexts';
+import { useRecord } from '../app/useRecords';
+import { useActiveLog } from '../logs/useActiveLog';
+
+export interface Checklist {
+  owner: ProgressOwner;
+  progress: LoadProgress;
+  /** The owner's plan. Its amounts differ from `progress.plan` after an edit during loading. */
+  latestPlan: SheetPlan;
+  /** True if the owner is a log whose sheet was edited after Start. */
+  hasSheetDiverged: boolean;
+}
+
+/** Resolves a sheet or log to its one progress record: that of the active log, if it has one. */
+export function useLoadProgress(source: ProgressOwner): {
+  checklist: Checklist | null;
+  isLoading: boolean;
+} {
+  const services = useServices();
+  const activeLog = useActiveLog();
+  const log =
+    activeLog && [activeLog.id, activeLog.mixSheetId].includes(source.id) ? activeLog : null;
+  const sheetId = source.kind === 'sheet' ? source.id : (log?.mixSheetId ?? null);
+  const sheet = useRecord(services.sheets, sheetId);
+  const sheetProgress = useRecord(services.loadProgress, log ? null : sheetId);
+
+  const latestPlan = log ? getLogPlan(log) : sheet.record;
+  if (!latestPlan || sheetProgress.isLoading)
+    return { checklist: null, isLoading: sheet.isLoading || sheetProgress.isLoading };
+
+  const savedProgress = log ? log.loadProgress : (sheetProgress.record?.progress ?? null);
+  const checklist: Checklist = {
+    owner: log ? { kind: 'log', id: log.id } : source,
+    progress: reconcileProgress(savedProgress, latestPlan),
+    latestPlan,
+    hasSheetDiverged: sheet.record !== undefined && !haveSameAmounts(sheet.record, latestPlan),
+  };
+  return { checklist, isLoading: false };
+}

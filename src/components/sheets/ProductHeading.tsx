@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+
+import type { Product } from '../../services/catalog/productSchema';
+import { ProductFlags } from '../catalog/ProductFlags';
+import { Column, Row, TextColumn, WrapRow } from '../ui/layout';
+import { StepNumber } from '../ui/StepNumber';
+import { Text } from '../ui/Text';
+
+interface ProductHeadingProps {
+  stepNumber: number;
+  product: Product;
+  subtitle?: string;
+  /** The rate, or its input. It moves under the name when both do not fit. */
+  children?: ReactNode;
+}
+
+export function ProductHeading({
+  stepNumber,
+  product,
+  subtitle,
+  children,
+}: ProductHeadingProps): ReactNode {
+  return (
+    <WrapRow>
+      <TextColumn minWidth={160}>
+        <Row gap="md">
+          <StepNumber value={stepNumber} />
+          <Column isFlexible>
+            <Text variant="title">{product.name}</Text>
+            {subtitle ? (
+              <Text variant="secondary" color="textMuted">
+                {subtitle}
+              </Text>
+            ) : null}
+            <ProductFlags product={product} />
+          </Column>
+        </Row>
+      </TextColumn>
+      {children}
+    </WrapRow>
+  );
+}

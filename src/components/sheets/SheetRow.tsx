@@ -1,0 +1,89 @@
+import { memo, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { useSheetMenu } from './useSheetMenu';
+import { SPACING } from '../../config/theme';
+import { getSheetTitle, type Sheet } from '../../services/sheets/sheetSchema';
+import { AREA, formatQuantity } from '../../utils/quantities';
+import { formatCount, joinParts } from '../../utils/text';
+import { formatDate } from '../../utils/timestamps';
+import { useFormatOptions } from '../app/useFormatOptions';
+import { useStackNavigation } from '../navigation/routes';
+import { ListCardItem, type ListPosition } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { createThemedStyles } from '../ui/useTheme';
+
+export const SheetRow = memo(function SheetRow({
+  sheet,
+  ...position
+}: ListPosition & { sheet: Sheet }): ReactNode {
+  const navigation = useStackNavigation();
+  const options = useFormatOptions();
+  const styles = useStyles();
+  const { openMenu, confirmDeletion } = useSheetMenu(sheet);
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const title = getSheetTitle(sheet);
+  const label = joinParts([title, sheet.fieldName], ', ');
+  const details = `${formatCount(sheet.lines.length, 'product')} · ${formatDate(sheet.updatedAt)}`;
+
+  // FlashList recycles rows, and a recycled row would stay swiped open.
+  useLayoutEffect(() => swipeableRef.current?.reset(), [sheet.id]);
+
+  function handleSwipe(): void {
+    swipeableRef.current?.close();
+    void confirmDeletion();
+  }
+
+  const deleteHint = (
+    <View aria-hidden style={styles.deleteHint}>
+      <Icon name="trash-can-outline" color="onDanger" />
+    </View>
+  );
+
+  return (
+    <ListCardItem {...position}>
+      <Swipeable
+        ref={swipeableRef}
+        overshootRight={false}
+        renderRightActions={() => deleteHint}
+        onSwipeableOpen={handleSwipe}
+      >
+        <View style={styles.row}>
+          <Touchable
+            aria-label={label}
+            accessibilityHint={details}
+            onPress={() => navigation.navigate('SheetEditor', { sheetId: sheet.id })}
+            style={styles.summary}
+          >
+            <Text variant="title">{title}</Text>
+            <Text>
+              {joinParts([sheet.fieldName, formatQuantity(sheet.fieldSizeAc, AREA, options)])}
+            </Text>
+            <Text variant="secondary" color="textMuted">
+              {details}
+            </Text>
+          </Touchable>
+          <IconButton
+            icon="dots-vertical"
+            accessibilityLabel={`Actions for ${label}`}
+            onPress={openMenu}
+          />
+        </View>
+      </Swipeable>
+    </ListCardItem>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', backgroundColor: colors.surface },
+  summary: { flex: 1, paddingLeft: SPACING.lg, paddingVertical: SPACING.md },
+  deleteHint: {
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xxl,
+    backgroundColor: colors.danger,
+  },
+}));
