@@ -1,11 +1,6 @@
-import { loadBundledCatalog } from '../../src/services/catalog/loadBundledCatalog';
 import type { Product } from '../../src/services/catalog/productSchema';
 
-export function getCatalogProduct(name: string): Product {
-  const product = loadBundledCatalog().products.find((candidate) => candidate.name === name);
-  if (!product) throw new Error(`The bundled catalog has no product with name "${name}"`);
-  return product;
-}
+export { getCatalogProduct } from '../../dev/samples/sampleSheets';
 
 export function createProduct(overrides: Partial<Product> = {}): Product {
   const name = overrides.name ?? 'Test Product';

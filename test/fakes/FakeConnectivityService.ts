@@ -1,5 +1,5 @@
-import type { ConnectivityService } from '../../src/services/device/ConnectivityService';
 import { ListenerSet } from './ListenerSet';
+import type { ConnectivityService } from '../../src/services/device/ConnectivityService';
 
 export class FakeConnectivityService implements ConnectivityService {
   private readonly reconnectListeners = new ListenerSet();

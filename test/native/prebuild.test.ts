@@ -1,6 +1,7 @@
-import { AndroidConfig } from 'expo/config-plugins';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+
+import { AndroidConfig } from 'expo/config-plugins';
 
 import { createProjectCopy, removeDirectory, runCommand } from './expoProject';
 

@@ -3,8 +3,8 @@ import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 import { useState, type CSSProperties, type ReactElement } from 'react';
 
-import type { DateTimePickerProps } from '../../../src/components/native/NativeComponents';
 import { mergePickedValue } from '../../../src/components/native/mergePickedValue';
+import type { DateTimePickerProps } from '../../../src/components/native/NativeComponents';
 import { useTheme } from '../../../src/components/ui/useTheme';
 import { FONTS, MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../../src/config/theme';
 
