@@ -4,6 +4,7 @@ import { createLocationService, LOCATION_TIMEOUT_MS } from './createLocationServ
 
 jest.mock('expo-location', () => ({
   Accuracy: jest.requireActual('expo-location').Accuracy,
+  enableNetworkProviderAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
@@ -14,6 +15,7 @@ const getPosition = Location.getCurrentPositionAsync as jest.Mock;
 const getPermission = Location.getForegroundPermissionsAsync as jest.Mock;
 const requestPermission = Location.requestForegroundPermissionsAsync as jest.Mock;
 const hasServicesEnabled = Location.hasServicesEnabledAsync as jest.Mock;
+const enableServices = Location.enableNetworkProviderAsync as jest.Mock;
 
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
 const DENIED = { status: 'denied', granted: false, canAskAgain: false };
@@ -36,6 +38,7 @@ beforeEach(() => {
   jest.clearAllMocks();
   setPermission(GRANTED);
   hasServicesEnabled.mockResolvedValue(true);
+  enableServices.mockRejectedValue(new Error('Unsatisfied device settings'));
   getPosition.mockResolvedValue(POSITION);
 });
 
@@ -90,6 +93,19 @@ describe('requestLocationFix', () => {
     setPermission(permission);
 
     expect(await location.requestLocationFix()).toEqual({ kind: 'services_off' });
+  });
+
+  test('returns a fix after the user turns location services on in the dialog', async () => {
+    hasServicesEnabled.mockResolvedValue(false);
+    enableServices.mockImplementation(async () => hasServicesEnabled.mockResolvedValue(true));
+
+    expect(await location.requestLocationFix()).toEqual(FIX);
+  });
+
+  test('shows no dialog while location services are on', async () => {
+    await location.requestLocationFix();
+
+    expect(enableServices).not.toHaveBeenCalled();
   });
 
   test('times out when the position never resolves', async () => {

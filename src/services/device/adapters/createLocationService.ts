@@ -3,7 +3,7 @@ import * as Location from 'expo-location';
 import { raceWithTimeout } from '../../../utils/raceWithTimeout';
 import type { LocationResult, LocationService } from '../LocationService';
 
-/** Starts after the permission prompt. `getCurrentPositionAsync` has no timeout of its own. */
+/** Starts after the system prompts. `getCurrentPositionAsync` has no timeout of its own. */
 export const LOCATION_TIMEOUT_MS = 30_000;
 
 function isApproximate(permission: Location.LocationPermissionResponse): boolean {
@@ -18,6 +18,13 @@ async function getPermissionStatus(): ReturnType<LocationService['getPermissionS
   } catch {
     return 'undetermined';
   }
+}
+
+/** Android only. The app's page in the system settings has no switch for location services. */
+async function requestLocationServices(): Promise<void> {
+  if (await Location.hasServicesEnabledAsync()) return;
+  // Declining rejects; `getCurrentFix` then returns `services_off`.
+  await Location.enableNetworkProviderAsync().catch(() => {});
 }
 
 async function getCurrentFix(
@@ -45,6 +52,7 @@ async function requestLocationFix(): Promise<LocationResult> {
   try {
     // Always requested: Android can still prompt after reporting `canAskAgain: false`.
     const permission = await Location.requestForegroundPermissionsAsync();
+    if (permission.granted) await requestLocationServices();
     return await raceWithTimeout(getCurrentFix(permission), LOCATION_TIMEOUT_MS, {
       kind: 'timed_out',
     });
