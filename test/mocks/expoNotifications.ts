@@ -10,6 +10,7 @@ function createInitialState() {
     promptResult: 'granted',
     channelIds: [] as string[],
     pendingRequests: [] as NotificationRequestInput[],
+    deliveredCount: 0,
     handler: null as NotificationHandler | null,
     lastResponse: null as object | null,
     responseListeners: new ListenerSet<[response: object]>(),
@@ -63,6 +64,10 @@ export const scheduleNotificationAsync = jest.fn(
 
 export async function cancelAllScheduledNotificationsAsync() {
   notificationsState.pendingRequests = [];
+}
+
+export async function dismissAllNotificationsAsync() {
+  notificationsState.deliveredCount = 0;
 }
 
 export function addNotificationResponseReceivedListener(listener: (response: object) => void) {

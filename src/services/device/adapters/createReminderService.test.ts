@@ -85,6 +85,22 @@ describe('replaceReminders', () => {
     expect(getPendingLogIds()).toEqual(['log-2']);
   });
 
+  test('dismisses delivered reminders when the list is empty', async () => {
+    notificationsState.deliveredCount = 2;
+
+    await createReminderService().replaceReminders([]);
+
+    expect(notificationsState.deliveredCount).toBe(0);
+  });
+
+  test('keeps delivered reminders when rescheduling', async () => {
+    notificationsState.deliveredCount = 2;
+
+    await createReminderService().replaceReminders([buildReminder('log-1')]);
+
+    expect(notificationsState.deliveredCount).toBe(2);
+  });
+
   test('leaves nothing pending when cancelled while still scheduling', async () => {
     const reminders = createReminderService();
 

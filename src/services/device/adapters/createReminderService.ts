@@ -68,6 +68,8 @@ async function replaceReminders(
 ): ReturnType<ReminderService['replaceReminders']> {
   try {
     await Notifications.cancelAllScheduledNotificationsAsync();
+    // A delivered reminder would keep describing the log as open.
+    if (reminders.length === 0) await Notifications.dismissAllNotificationsAsync();
     await ensureAndroidChannel();
     for (const reminder of reminders) await scheduleReminder(reminder);
     return { kind: 'scheduled' };
