@@ -3,25 +3,27 @@ import { Dimensions } from 'react-native';
 import { MAX_FONT_SCALES, TEXT_STYLES, type TextVariant } from '../../src/config/theme';
 
 /** Text that the app caps near its normal size. */
-const UNSCALED_TEXT_SELECTOR = '[role="tab"] *, [role="radiogroup"] *';
+const UNSCALED_TEXT_SELECTOR = ':is([role="tab"], [role="radiogroup"] [role="radio"]) > [dir]';
+
+function getMaxScale(property: 'fontSize' | 'lineHeight', size: number): number {
+  const entry = Object.entries(MAX_FONT_SCALES).find(
+    ([variant]) => TEXT_STYLES[variant as TextVariant][property] === size,
+  );
+  return entry?.[1] ?? Infinity;
+}
 
 /** Approximates the phone's text size setting, which a browser does not have. */
 export function simulateFontScale(fontScale: number): void {
   const getDimensions = Dimensions.get;
   Dimensions.get = (name) => ({ ...getDimensions(name), fontScale });
 
-  const textRules = Object.entries(TEXT_STYLES).map(([variant, { fontSize, lineHeight }]) => {
-    const scale = Math.min(fontScale, MAX_FONT_SCALES[variant as TextVariant] ?? fontScale);
-    const selector = `[style*="font-size: ${fontSize}px"][style*="line-height: ${lineHeight}px"]`;
-    return `${selector}:not(${UNSCALED_TEXT_SELECTOR}) {
-      font-size: ${fontSize * scale}px !important;
-      line-height: ${lineHeight * scale}px !important;
-    }`;
-  });
-
-  const styleElement = document.createElement('style');
-  styleElement.textContent = `${textRules.join('\n')}
-    input, textarea { font-size: ${17 * fontScale}px !important; }
-    input[inputmode="decimal"] { font-size: ${20 * fontScale}px !important; }`;
-  document.head.append(styleElement);
+  const rules = Array.from(document.styleSheets).flatMap((sheet) => Array.from(sheet.cssRules));
+  for (const { style } of rules.filter((rule) => rule instanceof CSSStyleRule)) {
+    for (const property of ['fontSize', 'lineHeight'] as const) {
+      const size = parseFloat(style[property]);
+      if (size > 0)
+        style[property] = `${size * Math.min(fontScale, getMaxScale(property, size))}px`;
+    }
+  }
+  document.styleSheets[0]?.insertRule(`${UNSCALED_TEXT_SELECTOR} { zoom: ${1 / fontScale}; }`);
 }

@@ -31,5 +31,5 @@ export function FormulationBadge({ product }: { product: Product }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  badge: { minWidth: 42, padding: SPACING.xs, borderRadius: RADIUS.badge },
+  badge: { minWidth: 40, padding: SPACING.xs, borderRadius: RADIUS.badge },
 });

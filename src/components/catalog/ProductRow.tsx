@@ -77,5 +77,11 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 2,
     paddingHorizontal: SPACING.md,
   },
-  toggle: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.md },
+  toggle: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.md,
+  },
 }));

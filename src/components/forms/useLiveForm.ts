@@ -21,7 +21,7 @@ export interface LiveForm<Values extends FieldValues> {
 
 /**
  * For a form that shows results while it is typed. Its inputs, errors and results all derive from
- * one snapshot of `values`, so an amount can never appear beside a rate that did not produce it.
+ * one snapshot of `values`, so reordering lines cannot pair a rate with another product.
  */
 export function useLiveForm<Values extends FieldValues>(
   createInitialValues: () => Values,

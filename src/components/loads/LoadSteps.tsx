@@ -8,7 +8,7 @@ import { useFormatOptions } from '../app/useFormatOptions';
 import { FormulationBadge } from '../catalog/FormulationBadge';
 import { EmphasisCard, ListCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { Column, Row, SplitRow } from '../ui/layout';
+import { Column, Row, SplitRow, TextColumn, WrapRow } from '../ui/layout';
 import { STEP_NUMBER_SIZE, StepNumber } from '../ui/StepNumber';
 import { TankGauge } from '../ui/TankGauge';
 import { Text } from '../ui/Text';
@@ -46,14 +46,16 @@ export function StepList({ steps, isCompleted }: StepListProps): ReactNode {
             style={styles.row}
           >
             <View style={styles.marker}>{renderMarker(step)}</View>
-            <SplitRow isFlexible>
-              <Text variant={isCompleted ? 'body' : 'bodyStrong'} color={color}>
-                {title}
-              </Text>
+            <WrapRow isFlexible>
+              <TextColumn>
+                <Text variant={isCompleted ? 'body' : 'bodyStrong'} color={color}>
+                  {title}
+                </Text>
+              </TextColumn>
               <Text variant="amount" color={color}>
                 {amountText}
               </Text>
-            </SplitRow>
+            </WrapRow>
           </Row>
         );
       })}
@@ -75,6 +77,7 @@ export function CurrentStepCard({
   return (
     <EmphasisCard>
       <Column
+        gap="xs"
         accessible
         role="group"
         aria-live="polite"

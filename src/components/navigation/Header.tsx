@@ -40,4 +40,4 @@ export function HeaderBackButton({ icon, label }: { icon: IconName; label: strin
   );
 }
 
-const styles = StyleSheet.create({ action: { paddingHorizontal: SPACING.sm } });
+const styles = StyleSheet.create({ action: { paddingHorizontal: SPACING.md } });

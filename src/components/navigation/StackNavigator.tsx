@@ -32,6 +32,7 @@ import { ShareLogScreen } from '../sharing/ShareLogScreen';
 import { ShareSheetScreen } from '../sharing/ShareSheetScreen';
 import { SheetEditorScreen } from '../sheets/SheetEditorScreen';
 import { SheetImportScreen } from '../sheets/SheetImportScreen';
+import { DeferredMount } from '../ui/Deferred';
 import { WeatherFormScreen } from '../weather/WeatherFormScreen';
 
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -52,6 +53,7 @@ const TASK_OPTIONS: NativeStackNavigationOptions = {
 export function StackNavigator(): ReactNode {
   return (
     <Stack.Navigator
+      screenLayout={({ children }) => <DeferredMount>{children}</DeferredMount>}
       screenOptions={({ route }) => ({ ...DEFAULT_OPTIONS, title: SCREEN_TITLES[route.name] })}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />

@@ -8,12 +8,17 @@ import { LogsScreen } from '../history/LogsScreen';
 import { MixScreen } from '../mix/MixScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { SheetsScreen } from '../sheets/SheetsScreen';
+import { DeferredMount } from '../ui/Deferred';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenLayout={({ children }) => <DeferredMount>{children}</DeferredMount>}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tab.Screen name="Mix" component={MixScreen} />
       <Tab.Screen name="Sheets" component={SheetsScreen} />
       <Tab.Screen name="Logs" component={LogsScreen} />

@@ -110,5 +110,11 @@ export function LineTotals({ form: { content } }: { form: RecordForm }): ReactNo
     const { total } = describeLogLine(line, content.details, options);
     return total ? { label: line.product.name, value: total.compoundText ?? total.text } : [];
   });
-  return totals.length > 0 && <ValueList items={totals} />;
+  return (
+    totals.length > 0 && (
+      <Section title="Totals applied">
+        <ValueList items={totals} />
+      </Section>
+    )
+  );
 }

@@ -24,7 +24,7 @@ export function RecordProducts({ log }: { log: Log }): ReactNode {
       {log.lines.length === 0 && <ValueList items={[{ label: 'Products applied', value: null }]} />}
       {log.lines.map((line, index) => {
         const { rateText, total } = describeLogLine(line, log.details, options);
-        const isRegistrationShown = line.registrationNumber !== '' || lacksRegistrationNumber(line);
+
         return (
           <Card key={line.product.id}>
             <ProductHeading
@@ -39,9 +39,10 @@ export function RecordProducts({ log }: { log: Log }): ReactNode {
                 value={total?.text ?? null}
                 detail={total?.compoundText ?? undefined}
               />
-              {isRegistrationShown && (
-                <AmountCell label="Reg. no." value={line.registrationNumber || null} />
-              )}
+              <AmountCell
+                label="Reg. no."
+                value={lacksRegistrationNumber(line) ? null : line.registrationNumber || '–'}
+              />
             </Grid>
           </Card>
         );

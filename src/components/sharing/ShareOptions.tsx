@@ -20,6 +20,8 @@ export interface ShareFormat {
   subtitle: string;
   icon: IconName;
   content: ShareContent;
+  /** The contents as text, if they can be shown that way. */
+  previewText?: string;
   /** Shown above the preview while the format is selected. */
   controls?: ReactNode;
 }
@@ -29,18 +31,22 @@ export function listDocumentFormats(
   document: Document,
   timestamp: string,
 ): [ShareFormat, ShareFormat] {
+  const textContent = createTextContent(document);
+  const previewText = textContent.message.body;
   return [
     {
       title: 'PDF',
       subtitle: 'To print or keep on file',
       icon: 'file-document-outline',
       content: createPdfContent(document, timestamp),
+      previewText,
     },
     {
       title: 'Plain text',
       subtitle: 'The same details in a message',
       icon: 'text-long',
-      content: createTextContent(document),
+      content: textContent,
+      previewText,
     },
   ];
 }
@@ -48,16 +54,17 @@ export function listDocumentFormats(
 export function createSocialFormat(summary: string): ShareFormat {
   return {
     title: 'Social post',
-    subtitle: 'A short summary, with no names',
+    subtitle: 'A short summary that’s safe to post',
     icon: 'account-group-outline',
     content: { message: { subject: 'Tankside', body: summary } },
+    previewText: summary,
   };
 }
 
 export function ShareOptions({ formats }: { formats: [ShareFormat, ...ShareFormat[]] }): ReactNode {
   const shareContent = useShare();
   const [selectedIndex, setSelectedIndex] = useState(0);
-  const { content, controls } = formats[selectedIndex] ?? formats[0];
+  const { content, controls, previewText } = formats[selectedIndex] ?? formats[0];
   return (
     <Screen footer={<ShareButtons onShare={(destination) => shareContent(content, destination)} />}>
       <ListCard>
@@ -74,13 +81,14 @@ export function ShareOptions({ formats }: { formats: [ShareFormat, ...ShareForma
       </ListCard>
       {controls}
       <Section title="What you’ll send">
-        {content.file ? (
+        {content.file && (
           <ListCard>
             <ListRow icon="paperclip" title={content.file.name} />
           </ListCard>
-        ) : (
+        )}
+        {previewText !== undefined && (
           <Card>
-            <Text selectable>{content.message.body}</Text>
+            <Text selectable>{previewText}</Text>
           </Card>
         )}
       </Section>

@@ -12,6 +12,7 @@ import { Text } from '../ui/Text';
 
 export function LineAmounts({ line, job }: { line: SheetLine; job: Job }): ReactNode {
   const { amounts, requiredContainersText } = describeLine(line, job, useFormatOptions());
+  if (job.tankCount === 0) return null;
   return (
     <>
       <Grid columnCount={amounts.length === 3 ? 3 : 2}>

@@ -6,6 +6,9 @@ import { Column, Row, TextColumn, WrapRow } from '../ui/layout';
 import { StepNumber } from '../ui/StepNumber';
 import { Text } from '../ui/Text';
 
+/** A longer name would take three lines beside the rate input. */
+const MAX_SHORT_NAME_LENGTH = 24;
+
 interface ProductHeadingProps {
   stepNumber: number;
   product: Product;
@@ -22,7 +25,7 @@ export function ProductHeading({
 }: ProductHeadingProps): ReactNode {
   return (
     <WrapRow>
-      <TextColumn minWidth={160}>
+      <TextColumn minWidth={product.name.length > MAX_SHORT_NAME_LENGTH ? 240 : 160}>
         <Row gap="md">
           <StepNumber value={stepNumber} />
           <Column isFlexible>

@@ -15,28 +15,24 @@ import type { SheetLine } from '../../services/sheets/sheetSchema';
 import { useFormatOptions } from '../app/useFormatOptions';
 import { Card } from '../ui/Card';
 import { Chip, ChipGroup } from '../ui/Chip';
+import { DeferredUpdate } from '../ui/Deferred';
 
-interface SheetLineCardProps extends Pick<SheetForm, 'job' | 'setValue' | 'markTouched'> {
+interface RateEditorProps extends Pick<SheetForm, 'setValue' | 'markTouched'> {
   index: number;
   input: SheetLineInput;
-  /** The parsed `input`. */
-  line: DraftLine | undefined;
   /** The product's line on the latest sheet that has it. */
   lastLine: SheetLine | undefined;
   error: string | undefined;
 }
 
-/** Compares its props by value, so typing in one line does not re-render the others. */
-export const SheetLineCard = memo(function SheetLineCard({
+const RateEditor = memo(function RateEditor({
   index,
   input,
-  line,
   lastLine,
-  job,
   error,
   setValue,
   markTouched,
-}: SheetLineCardProps): ReactNode {
+}: RateEditorProps): ReactNode {
   const options = useFormatOptions();
 
   function copyRate(sourceLine: SheetLine): void {
@@ -45,7 +41,7 @@ export const SheetLineCard = memo(function SheetLineCard({
   }
 
   return (
-    <Card>
+    <>
       <RateField
         stepNumber={index + 1}
         input={input}
@@ -63,7 +59,27 @@ export const SheetLineCard = memo(function SheetLineCard({
           />
         </ChipGroup>
       )}
-      {job && line && hasRate(line) && <LineAmounts line={line} job={job} />}
+    </>
+  );
+}, isEqual);
+
+interface SheetLineCardProps extends RateEditorProps, Pick<SheetForm, 'job'> {
+  /** The parsed `input`. */
+  line: DraftLine | undefined;
+}
+
+/** Compares its props by value, so typing in one line does not re-render the others. */
+export const SheetLineCard = memo(function SheetLineCard({
+  line,
+  job,
+  ...editorProps
+}: SheetLineCardProps): ReactNode {
+  return (
+    <Card>
+      <RateEditor {...editorProps} />
+      <DeferredUpdate>
+        {job && line && hasRate(line) && <LineAmounts line={line} job={job} />}
+      </DeferredUpdate>
     </Card>
   );
 }, isEqual);

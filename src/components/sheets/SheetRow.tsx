@@ -6,16 +6,20 @@ import { useSheetMenu } from './useSheetMenu';
 import { SPACING } from '../../config/theme';
 import { getSheetTitle, type Sheet } from '../../services/sheets/sheetSchema';
 import { AREA, formatQuantity } from '../../utils/quantities';
-import { formatCount, joinParts } from '../../utils/text';
+import { joinParts } from '../../utils/text';
 import { formatDate } from '../../utils/timestamps';
 import { useFormatOptions } from '../app/useFormatOptions';
+import { FormulationBadge } from '../catalog/FormulationBadge';
 import { useStackNavigation } from '../navigation/routes';
 import { ListCardItem, type ListPosition } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+import { Column, SplitRow, WrapRow } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { createThemedStyles } from '../ui/useTheme';
+
+const MAX_BADGE_COUNT = 5;
 
 export const SheetRow = memo(function SheetRow({
   sheet,
@@ -28,7 +32,7 @@ export const SheetRow = memo(function SheetRow({
   const swipeableRef = useRef<SwipeableMethods>(null);
   const title = getSheetTitle(sheet);
   const label = joinParts([title, sheet.fieldName], ', ');
-  const details = `${formatCount(sheet.lines.length, 'product')} · ${formatDate(sheet.updatedAt)}`;
+  const details = joinParts([sheet.fieldName, formatDate(sheet.updatedAt)]);
 
   // FlashList recycles rows, and a recycled row would stay swiped open.
   useLayoutEffect(() => swipeableRef.current?.reset(), [sheet.id]);
@@ -59,13 +63,25 @@ export const SheetRow = memo(function SheetRow({
             onPress={() => navigation.navigate('SheetEditor', { sheetId: sheet.id })}
             style={styles.summary}
           >
-            <Text variant="title">{title}</Text>
-            <Text>
-              {joinParts([sheet.fieldName, formatQuantity(sheet.fieldSizeAc, AREA, options)])}
-            </Text>
-            <Text variant="secondary" color="textMuted">
-              {details}
-            </Text>
+            <Column>
+              <SplitRow>
+                <Text variant="title">{title}</Text>
+                <Text variant="amount">{formatQuantity(sheet.fieldSizeAc, AREA, options)}</Text>
+              </SplitRow>
+              <Text variant="secondary" color="textMuted">
+                {details}
+              </Text>
+            </Column>
+            <WrapRow gap="xs">
+              {sheet.lines.slice(0, MAX_BADGE_COUNT).map(({ product }, index) => (
+                <FormulationBadge key={index} product={product} />
+              ))}
+              {sheet.lines.length > MAX_BADGE_COUNT && (
+                <Text variant="label" color="textMuted">
+                  +{sheet.lines.length - MAX_BADGE_COUNT}
+                </Text>
+              )}
+            </WrapRow>
           </Touchable>
           <IconButton
             icon="dots-vertical"
@@ -80,7 +96,7 @@ export const SheetRow = memo(function SheetRow({
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', backgroundColor: colors.surface },
-  summary: { flex: 1, paddingLeft: SPACING.lg, paddingVertical: SPACING.md },
+  summary: { flex: 1, gap: SPACING.sm, paddingLeft: SPACING.lg, paddingVertical: SPACING.md },
   deleteHint: {
     justifyContent: 'center',
     paddingHorizontal: SPACING.xxl,

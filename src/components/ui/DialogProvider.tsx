@@ -1,12 +1,13 @@
-import { createContext, use, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Button } from './Button';
+import { Button, type ButtonProps } from './Button';
 import { ListCard } from './Card';
 import { Dialog, type DialogProps } from './Dialog';
 import type { IconName } from './Icon';
 import { Column } from './layout';
 import { ListRow, RadioRow } from './ListRow';
+import { DOUBLE_TAP_COOLDOWN_MS } from './useExclusiveAction';
 
 interface DialogText extends Pick<DialogProps, 'title' | 'message' | 'dismissLabel'> {
   /** Ignores the backdrop and the back button. */
@@ -27,7 +28,7 @@ export interface DialogOption<T> {
 
 interface SelectRequest<T> extends DialogText {
   options: readonly DialogOption<T>[];
-  /** When defined, the options are radio buttons; otherwise they are a menu. */
+  /** When present, the options are radio buttons; otherwise they are a menu. */
   selectedValue?: T;
 }
 
@@ -36,6 +37,16 @@ export interface Dialogs {
   confirmAction(request: ConfirmRequest): Promise<boolean>;
   /** Resolves to undefined if the dialog is dismissed. */
   selectOption<const T>(request: SelectRequest<T>): Promise<T | undefined>;
+}
+
+/** Starts disabled, so that the second tap of a double tap cannot confirm an unread dialog. */
+function ConfirmButton(props: ButtonProps): ReactNode {
+  const [isDisabled, setIsDisabled] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDisabled(false), DOUBLE_TAP_COOLDOWN_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return <Button {...props} isDisabled={isDisabled} />;
 }
 
 type QueueUpdate = (queue: DialogProps[]) => DialogProps[];
@@ -68,7 +79,8 @@ function createDialogs(updateQueue: (update: QueueUpdate) => void): Dialogs {
 
     async confirmAction({ confirmLabel, isDangerous, ...text }) {
       const result = await openDialog<true>(text, (closeDialog) => (
-        <Button
+        <ConfirmButton
+          key={confirmLabel}
           variant={isDangerous ? 'danger' : 'primary'}
           label={confirmLabel}
           onPress={() => closeDialog(true)}
@@ -77,19 +89,19 @@ function createDialogs(updateQueue: (update: QueueUpdate) => void): Dialogs {
       return result ?? false;
     },
 
-    selectOption: ({ options, selectedValue, ...text }) =>
-      openDialog(text, (closeDialog) => (
+    selectOption: ({ options, ...request }) =>
+      openDialog(request, (closeDialog) => (
         <ListCard>
           {options.map(({ value, ...row }, index) =>
-            selectedValue === undefined ? (
-              <ListRow key={index} {...row} onPress={() => closeDialog(value)} />
-            ) : (
+            'selectedValue' in request ? (
               <RadioRow
                 key={index}
                 {...row}
-                isChecked={value === selectedValue}
+                isChecked={value === request.selectedValue}
                 onPress={() => closeDialog(value)}
               />
+            ) : (
+              <ListRow key={index} {...row} onPress={() => closeDialog(value)} />
             ),
           )}
         </ListCard>

@@ -34,7 +34,12 @@ export function InputBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, props.multiline && styles.multiline, style]}
+        style={[
+          styles.input,
+          props.multiline && styles.multiline,
+          style,
+          props.value === '' && styles.placeholder,
+        ]}
         {...props}
       />
       {trailing}
@@ -65,5 +70,6 @@ const useStyles = createThemedStyles((colors) => ({
     fontSize: 17,
     color: colors.text,
   },
+  placeholder: { fontFamily: FONTS.regular, fontSize: 16 },
   multiline: { minHeight: 112, paddingVertical: SPACING.md, textAlignVertical: 'top' },
 }));

@@ -1,8 +1,9 @@
 import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardToolbar } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { KeyboardToolbar } from './KeyboardToolbar';
 import { Row, SplitRow } from './layout';
 import { Text } from './Text';
 import { createThemedStyles } from './useTheme';

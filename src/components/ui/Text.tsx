@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { useTheme } from './useTheme';
+import { createThemedStyles } from './useTheme';
 import { MAX_FONT_SCALES, TEXT_STYLES, type ColorName, type TextVariant } from '../../config/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
-  align?: 'center' | 'right';
+  align?: 'center';
 }
 
 export function Text({
@@ -17,16 +17,22 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-      style={[
-        TEXT_STYLES[variant],
-        { color: colors[color], textAlign: align, flexShrink: 1 },
-        style,
-      ]}
+      style={[styles.base, styles[variant], colorStyles[color], align && styles[align], style]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ...TEXT_STYLES,
+  base: { flexShrink: 1 },
+  center: { textAlign: 'center' },
+});
+
+const useColorStyles = createThemedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

@@ -15,7 +15,7 @@ export function Column({ gap, isFlexible, isShrinkable, style, ...props }: Colum
   return (
     <View
       style={[
-        gap && { gap: SPACING[gap] },
+        gap && gapStyles[gap],
         isFlexible && styles.flexible,
         isShrinkable && styles.shrinkable,
         style,
@@ -58,16 +58,22 @@ interface GridProps {
 
 /** Equal columns. A cell whose content is wider, as with large text, pushes the next one down. */
 export function Grid({ columnCount, children }: GridProps): ReactNode {
-  const minWidth = columnCount === 2 ? '48%' : '31%';
+  const widthStyle = columnCount === 2 ? styles.half : styles.third;
   return (
     <View style={styles.grid}>
       {Children.map(
         children,
-        (child) => child && <View style={[styles.cell, { minWidth }]}>{child}</View>,
+        (child) => child && <View style={[styles.cell, styles.gridCell, widthStyle]}>{child}</View>,
       )}
     </View>
   );
 }
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(SPACING).map(([name, size]) => [name, { rowGap: size, columnGap: size }]),
+  ),
+);
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
@@ -75,6 +81,15 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrapping: { flexWrap: 'wrap' },
   split: { justifyContent: 'space-between', rowGap: 0 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.md },
+  // The gap is padding, so that percentage widths give columns that align from card to card.
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -SPACING.xs,
+    rowGap: SPACING.md,
+  },
+  half: { minWidth: '49.9%' },
+  third: { minWidth: '33.3%' },
+  gridCell: { paddingHorizontal: SPACING.xs },
   cell: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -54,19 +54,17 @@ function SnapshotView({
   }
 
   return (
-    <Column>
-      <Column gap="md">
-        <WrapRow gap="md">
-          <WindDial weather={snapshot} />
-          <TextColumn minWidth={150}>
-            <Text variant="figure">{formatWind(snapshot, options)}</Text>
-            <Text variant="secondary" color="textMuted">
-              {formatConditions(snapshot, options)}
-            </Text>
-          </TextColumn>
-        </WrapRow>
-        {caution !== null && <Banner tone="warning" icon="weather-windy" title={caution} />}
-      </Column>
+    <Column gap="sm">
+      <WrapRow gap="md">
+        <WindDial weather={snapshot} />
+        <TextColumn minWidth={150}>
+          <Text variant="figure">{formatWind(snapshot, options)}</Text>
+          <Text variant="secondary" color="textMuted">
+            {formatConditions(snapshot, options)}
+          </Text>
+        </TextColumn>
+      </WrapRow>
+      {caution !== null && <Banner tone="warning" icon="weather-windy" title={caution} />}
       <Row>
         <Column isFlexible>
           <Text variant="secondary" color="textMuted">
@@ -92,8 +90,9 @@ export function WeatherSnapshots({ log }: { log: Log }): ReactNode {
   const snapshots = [...log.weatherSnapshots].reverse();
   const visibleSnapshots = isExpanded ? snapshots : snapshots.slice(0, 1);
   const hiddenCount = snapshots.length - visibleSnapshots.length;
+  if (snapshots.length === 0) return null;
   return (
-    <>
+    <Column gap={isExpanded ? 'lg' : undefined}>
       {visibleSnapshots.map((snapshot) => (
         <MemoizedSnapshotView key={snapshot.id} logId={log.id} snapshot={snapshot} />
       ))}
@@ -104,6 +103,6 @@ export function WeatherSnapshots({ log }: { log: Log }): ReactNode {
           onPress={() => setIsExpanded(true)}
         />
       )}
-    </>
+    </Column>
   );
 }
