@@ -3,8 +3,8 @@ import { formatNumber } from './formatNumber';
 import type { FormatOptions } from './FormatOptions';
 import { LITERS_PER_GALLON } from './quantities';
 
-export const VOLUME_UNITS = ['fl oz', 'pt', 'qt', 'gal', 'mL', 'L'] as const;
-export const MASS_UNITS = ['oz', 'lb', 'g', 'kg'] as const;
+const VOLUME_UNITS = ['fl oz', 'pt', 'qt', 'gal', 'mL', 'L'] as const;
+const MASS_UNITS = ['oz', 'lb', 'g', 'kg'] as const;
 export const AMOUNT_UNITS = [...VOLUME_UNITS, ...MASS_UNITS] as const;
 
 export type AmountUnit = (typeof AMOUNT_UNITS)[number];

@@ -15,3 +15,8 @@ const SIGNIFICANT_DIGIT_COUNT = 14;
 export function roundResidue(value: DecimalValue): Decimal {
   return new ExactDecimal(value).toSignificantDigits(SIGNIFICANT_DIGIT_COUNT);
 }
+
+/** Keeps fewer digits than `roundResidue`, so that the operands' rounding error is not in the result. */
+export function divideRoundedValues(dividend: DecimalValue, divisor: DecimalValue): Decimal {
+  return ExactDecimal.div(dividend, divisor).toSignificantDigits(SIGNIFICANT_DIGIT_COUNT - 2);
+}

@@ -1,20 +1,23 @@
-import { ExactDecimal, roundResidue, type DecimalValue } from './decimal';
+import { ExactDecimal, roundResidue, type Decimal, type DecimalValue } from './decimal';
 import type { FormatOptions } from './FormatOptions';
 import { formatInteger } from './text';
 
-/**
- * "1,066.67". By default, up to two decimal places, and two significant digits below 0.1. Comma
- * regions group with a no-break space, which cannot be misread as a decimal point.
- */
+/** Rounds to two decimal places, or to two significant digits below 0.1. */
+export function roundForDisplay(value: Decimal): Decimal {
+  return value.toDecimalPlaces(Math.max(2, 1 - value.e));
+}
+
+/** "1,066.67". Comma regions group with a no-break space, which never reads as a decimal point. */
 export function formatNumber(
   value: DecimalValue,
   { decimalSeparator }: FormatOptions,
   maxDecimalPlaces?: number,
 ): string {
   const exactValue = roundResidue(value);
-  const roundedValue = exactValue.toDecimalPlaces(
-    maxDecimalPlaces ?? Math.max(2, 1 - exactValue.e),
-  );
+  const roundedValue =
+    maxDecimalPlaces === undefined
+      ? roundForDisplay(exactValue)
+      : exactValue.toDecimalPlaces(maxDecimalPlaces);
   const [integerPart = '', fractionPart] = roundedValue.toString().split('.');
   const groupedPart = formatInteger(integerPart, decimalSeparator === '.' ? ',' : '\u00A0');
   return fractionPart ? groupedPart + decimalSeparator + fractionPart : groupedPart;

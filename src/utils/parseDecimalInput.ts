@@ -5,6 +5,8 @@ export type ParseResult<T> =
   { kind: 'valid'; value: T } | { kind: 'empty' } | { kind: 'invalid'; message: string };
 
 const MAX_INPUT_LENGTH = 20;
+/** Nothing, or the first keystrokes of ".5", "-2" or "-.5". */
+const NUMBER_PREFIX = /^-?[.,]?$/;
 const PLAIN_NUMBER = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 const SPACE_GROUPED_NUMBER = /^-?[1-9]\d{0,2}([\s'’]\d{3})+([.,]\d*)?$/;
 const COMMA_GROUPED_NUMBER = /^-?[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
@@ -20,9 +22,9 @@ function removeGrouping(text: string, { decimalSeparator }: FormatOptions): stri
 /** Parses typed text by the region's convention. A separator that cannot group digits is decimal. */
 export function parseDecimalInput(input: string, options: FormatOptions): ParseResult<Decimal> {
   const text = input.trim().replace('−', '-');
-  // A lone separator or sign is the first keystroke of ".5" or "-2".
-  if (['', '.', ',', '-'].includes(text)) return { kind: 'empty' };
-  if (text.length > MAX_INPUT_LENGTH)
+  if (NUMBER_PREFIX.test(text)) return { kind: 'empty' };
+  // A leading zero does not count, because ".5" is stored, and validated again, as "0.5".
+  if (text.replace(/^0/, '').length > MAX_INPUT_LENGTH)
     return { kind: 'invalid', message: `Use at most ${MAX_INPUT_LENGTH} digits.` };
 
   // Some keyboards in comma regions offer only a dot, so "1.250" may mean 1250 or 1,25.

@@ -11,6 +11,8 @@ export interface Quantity {
   factor: DecimalValue;
   offset?: DecimalValue;
   displayDecimalPlaces?: number;
+  /** Replaces a plural unit after the value 1. */
+  singularUnit?: string;
 }
 
 export const AREA: Quantity = {
@@ -48,8 +50,8 @@ export const TEMPERATURE: Quantity = {
 };
 
 /** A quantity whose unit is the same in both systems. */
-export function createFixedQuantity(unit: string): Quantity {
-  return { units: { us: unit, metric: unit }, factor: 1 };
+export function createFixedQuantity(unit: string, singularUnit?: string): Quantity {
+  return { units: { us: unit, metric: unit }, factor: 1, singularUnit };
 }
 
 export function convertToDisplayUnit(
@@ -75,7 +77,9 @@ export function formatQuantity(
   usValue: DecimalValue,
   quantity: Quantity,
   options: FormatOptions,
+  maxDecimalPlaces = quantity.displayDecimalPlaces,
 ): string {
   const value = convertToDisplayUnit(usValue, quantity, options);
-  return `${formatNumber(value, options, quantity.displayDecimalPlaces)} ${quantity.units[options.unitSystem]}`;
+  const unit = (value.eq(1) && quantity.singularUnit) || quantity.units[options.unitSystem];
+  return `${formatNumber(value, options, maxDecimalPlaces)} ${unit}`;
 }

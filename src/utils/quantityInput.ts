@@ -1,5 +1,5 @@
 import { ExactDecimal, roundResidue, type DecimalValue } from './decimal';
-import { formatNumber, formatPlainNumber } from './formatNumber';
+import { formatNumber, formatPlainNumber, roundForDisplay } from './formatNumber';
 import type { FormatOptions } from './FormatOptions';
 import { parseDecimalInput, type ParseResult } from './parseDecimalInput';
 import { convertToDisplayUnit, convertToUsUnit, type Quantity } from './quantities';
@@ -19,7 +19,7 @@ export interface QuantityRange {
   max: number;
 }
 
-const MAX_INPUT_DECIMAL_PLACES = 4;
+export const MAX_INPUT_DECIMAL_PLACES = 4;
 
 export function createQuantityInput(
   usValue: DecimalValue | null,
@@ -31,7 +31,7 @@ export function createQuantityInput(
   // A value typed in this unit system reads back exactly; one converted from the other is rounded.
   const value = convertToDisplayUnit(usValue, quantity, options);
   const displayValue =
-    value.decimalPlaces() > MAX_INPUT_DECIMAL_PLACES ? value.toDecimalPlaces(2) : value;
+    value.decimalPlaces() > MAX_INPUT_DECIMAL_PLACES ? roundForDisplay(value) : value;
   return { text: formatPlainNumber(displayValue, options), storedValue: usValue.toString() };
 }
 
