@@ -68,9 +68,11 @@ export function calculateMixedAreaAc(progress: LoadProgress): Decimal {
 }
 
 export function completeStep(progress: LoadProgress): LoadProgress {
+  const stepCount = listCurrentSteps(progress).length;
+  if (stepCount === 0) return progress;
+
   const completedStepCount = progress.completedStepCount + 1;
-  if (completedStepCount < listCurrentSteps(progress).length)
-    return { ...progress, completedStepCount };
+  if (completedStepCount < stepCount) return { ...progress, completedStepCount };
   return {
     ...progress,
     completedLoadCount: progress.completedLoadCount + 1,
@@ -84,14 +86,16 @@ export function canUndoStep(progress: LoadProgress): boolean {
 }
 
 export function undoStep(progress: LoadProgress): LoadProgress {
+  if (!canUndoStep(progress)) return progress;
   if (progress.completedStepCount > 0)
     return { ...progress, completedStepCount: progress.completedStepCount - 1 };
   const previousLoad = { ...progress, completedLoadCount: progress.completedLoadCount - 1 };
   return { ...previousLoad, completedStepCount: listCurrentSteps(previousLoad).length - 1 };
 }
 
-/** Plans the unmixed area with `plan`. Valid only between loads. */
+/** Plans the unmixed area with `plan`. Returns `progress` itself while a load is partly mixed. */
 export function replanRemainingLoads(progress: LoadProgress, plan: SheetPlan): LoadProgress {
+  if (progress.completedStepCount > 0) return progress;
   return {
     ...createLoadProgress(plan),
     priorLoadCount: countMixedLoads(progress),

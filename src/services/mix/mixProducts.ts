@@ -39,7 +39,8 @@ export function moveProduct(
   targetIndex: number,
 ): Product[] {
   const otherProducts = removeProduct(products, product.id);
-  return [...otherProducts.slice(0, targetIndex), product, ...otherProducts.slice(targetIndex)];
+  const index = Math.max(0, targetIndex);
+  return [...otherProducts.slice(0, index), product, ...otherProducts.slice(index)];
 }
 
 /** Applies product changes to a mix. The guideline order follows them; a custom order stays. */

@@ -5,13 +5,12 @@ import {
   getUnitFamily,
   type Amount,
 } from '../../utils/amounts';
-import { ExactDecimal, type Decimal } from '../../utils/decimal';
+import { divideRoundedValues, ExactDecimal, type Decimal } from '../../utils/decimal';
 import type { FormatOptions } from '../../utils/FormatOptions';
 import { formatCount } from '../../utils/text';
 
 function countContainers(amount: Amount, containerSize: Amount): Decimal {
-  // Fewer digits than the amounts have, so that their own rounding cannot add a container.
-  return convertAmount(amount, containerSize.unit).div(containerSize.value).toSignificantDigits(12);
+  return divideRoundedValues(convertAmount(amount, containerSize.unit), containerSize.value);
 }
 
 function formatContainerCount(count: Decimal, { unit }: Amount): string {

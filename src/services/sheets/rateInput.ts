@@ -9,7 +9,7 @@ import {
 import { MAX_RATE } from '../../config/limits';
 import type { RateUnit } from '../../config/rateUnits';
 import { convertAmount } from '../../utils/amounts';
-import { ExactDecimal, roundResidue, type Decimal } from '../../utils/decimal';
+import { divideRoundedValues, ExactDecimal, type Decimal } from '../../utils/decimal';
 import type { FormatOptions } from '../../utils/FormatOptions';
 import { parseDecimalInput, type ParseResult } from '../../utils/parseDecimalInput';
 import type { Product } from '../catalog/productSchema';
@@ -87,8 +87,8 @@ export function parseRateInputs(
   });
 
   const volumes = entries.map(({ volumeGal }) => volumeGal);
-  const isOverfilled = roundResidue(ExactDecimal.sum(0, ...volumes)).gt(
-    roundResidue(coverage.volumeGal),
+  const isOverfilled = divideRoundedValues(ExactDecimal.sum(0, ...volumes), coverage.volumeGal).gt(
+    1,
   );
   const largestVolumeGal = ExactDecimal.max(0, ...volumes);
   const message = 'The liquids add up to more than the whole load. Check this rate and its unit.';

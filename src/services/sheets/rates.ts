@@ -100,19 +100,29 @@ export function listRateUnits(product: Product, { unitSystem }: FormatOptions): 
 
 const METRIC_DEFAULT_UNITS: Partial<Record<RateUnit, RateUnit>> = {
   fl_oz_ac: 'l_ha',
+  pt_ac: 'l_ha',
   qt_ac: 'l_ha',
+  gal_ac: 'l_ha',
   oz_ac: 'g_ha',
   lb_ac: 'kg_ha',
+  fl_oz_100gal: 'ml_100l',
+  pt_100gal: 'ml_100l',
+  qt_100gal: 'l_100l',
+  gal_100gal: 'l_100l',
+  oz_100gal: 'g_100l',
   lb_100gal: 'kg_100l',
 };
 
+/** The product's default unit, or its counterpart in the user's unit system. */
 export function getInitialRateUnit(
   { defaultRateUnit }: Product,
   { unitSystem }: FormatOptions,
 ): RateUnit {
-  return unitSystem === 'us'
-    ? defaultRateUnit
-    : (METRIC_DEFAULT_UNITS[defaultRateUnit] ?? defaultRateUnit);
+  const convertedUnit =
+    unitSystem === 'us'
+      ? RATE_DEFINITIONS[defaultRateUnit].usUnit
+      : METRIC_DEFAULT_UNITS[defaultRateUnit];
+  return convertedUnit ?? defaultRateUnit;
 }
 
 /** The unit in which a rate's amounts are shown. A percentage follows the user's unit system. */
