@@ -8,7 +8,12 @@ import {
   parseTransferFile,
   type ImportResult,
 } from './transferFile';
-import { findLogError, findPlanError } from './validateImports';
+import {
+  findLogError,
+  findPlanError,
+  findProductError,
+  findProgressError,
+} from './validateImports';
 import { mapInBatches, type ProgressListener } from '../../utils/batches';
 import type { FormatOptions } from '../../utils/FormatOptions';
 import { logSchema } from '../logs/logSchema';
@@ -65,8 +70,11 @@ export async function parseBackup(
   const file = parseTransferFile(text, BACKUP_FILE_HEADER, shallowBackupSchema);
   if (file.kind === 'invalid') return file;
 
+  const mixError = findProductError(file.value.mix);
+  if (mixError) return createDamagedResult(`The current mix: ${mixError}`);
+
   const progressError = file.value.loadProgress
-    .map(({ progress }) => findPlanError(progress.plan, options))
+    .map(({ progress }) => findProgressError(progress, options))
     .find(Boolean);
   if (progressError) return createDamagedResult(`A load in progress: ${progressError}`);
 

@@ -17,20 +17,36 @@ type CollectionName =
 
 export type RestorePlan = { [Name in CollectionName]: MergePlan<Backup[Name][number]> };
 
-/** A record without `updatedAt` is only ever added. */
-function planMerge<T extends { id: string; updatedAt?: string }>(
+interface MergeableRecord {
+  id: string;
+  /** A record without it is only ever added. */
+  updatedAt?: string;
+}
+
+function isNewerRecord({ updatedAt }: MergeableRecord, localRecord: MergeableRecord): boolean {
+  if (!updatedAt || !localRecord.updatedAt) return false;
+  return Date.parse(updatedAt) > Date.parse(localRecord.updatedAt);
+}
+
+/** A restore never deletes one of the phone's logs, and never restarts a finished one. */
+function canReplaceLog(log: Log, localLog: Log): boolean {
+  const wouldDelete = log.deletedAt !== null && localLog.deletedAt === null;
+  const wouldRestart = log.status !== 'finished' && localLog.status === 'finished';
+  return isNewerRecord(log, localLog) && !wouldDelete && !wouldRestart;
+}
+
+function planMerge<T extends MergeableRecord>(
   store: CollectionStore<T>,
   records: readonly T[],
+  canReplace: (record: T, localRecord: T) => boolean = isNewerRecord,
 ): MergePlan<T> {
   const localRecords = store.state.getState().records;
-  const recordsToWrite = records.filter(({ id, updatedAt }) => {
-    const localRecord = localRecords.get(id);
-    if (!localRecord) return true;
-    return (
-      updatedAt &&
-      localRecord.updatedAt &&
-      Date.parse(updatedAt) > Date.parse(localRecord.updatedAt)
-    );
+  const recordsToWrite = records.filter((record) => {
+    const localRecord = localRecords.get(record.id);
+    if (localRecord) return canReplace(record, localRecord);
+    // An unreadable record that is not corrupt may be newer than the backup's version.
+    const unreadableReason = store.getUnreadableReason(record.id);
+    return unreadableReason === undefined || unreadableReason === 'corrupt';
   });
   return {
     recordsToWrite,
@@ -47,7 +63,7 @@ function keepOneLogActive(services: Services, logs: readonly Log[], backupTime: 
 
 /** Compares `backup` with the phone's records by id. Every collection must be loaded. */
 export function planRestore(services: Services, backup: Backup): RestorePlan {
-  const logs = planMerge(services.logs, backup.logs);
+  const logs = planMerge(services.logs, backup.logs, canReplaceLog);
   return {
     logs: {
       ...logs,

@@ -42,7 +42,14 @@ export function parseTransferFile<T>(
   schema: z.ZodType<T>,
 ): ImportResult<T> {
   // `trim` also removes the byte order mark that Windows editors add.
-  const json = parseJson(text.trim());
+  const trimmedText = text.trim();
+  if (trimmedText === '')
+    return {
+      kind: 'invalid',
+      message: 'This file is empty. Check that it has finished downloading.',
+    };
+
+  const json = parseJson(trimmedText);
   if (json === undefined && text.includes('"tankside-'))
     return createDamagedResult('It is cut short or garbled. Ask for a new copy.');
 

@@ -1,9 +1,14 @@
 /** Runs imported records through the forms' own rules. Each function returns the first error. */
+import { z } from 'zod';
+
 import { describeSchemaError } from './transferFile';
 import type { FormatOptions } from '../../utils/FormatOptions';
 import { getFirstError } from '../../utils/formErrors';
+import { nameSchema } from '../../utils/textSchemas';
 import { customProductSchema, isCustomProduct } from '../catalog/customProducts';
 import type { Product } from '../catalog/productSchema';
+import { countAllLoads, countMixedLoads, listCurrentSteps } from '../loads/loadProgress';
+import type { LoadProgress } from '../loads/loadProgressSchema';
 import { getLogPlan } from '../logs/createLog';
 import type { Log } from '../logs/logSchema';
 import { createRecordFormValues, parseRecordForm } from '../logs/recordForm';
@@ -12,20 +17,48 @@ import { createSheetFormValues } from '../sheets/sheetFormValues';
 import { listProducts, type SheetPlan } from '../sheets/sheetSchema';
 
 const customProductCopySchema = customProductSchema.omit({ updatedAt: true });
+/** A log copies the registration number, and cannot be saved with a longer one. */
+const registrationSchema = z.object({ registrationNumbers: z.array(nameSchema) });
 
-function findProductError(products: readonly Product[]): string | undefined {
+function findProductSchemaError(product: Product): z.ZodError | undefined {
+  const error = isCustomProduct(product)
+    ? customProductCopySchema.safeParse(product).error
+    : undefined;
+  return error ?? registrationSchema.safeParse(product).error;
+}
+
+export function findProductError(products: readonly Product[]): string | undefined {
   if (new Set(products.map(({ id }) => id)).size < products.length)
     return 'A product is listed twice.';
-  const error = products
-    .filter(isCustomProduct)
-    .map((product) => customProductCopySchema.safeParse(product).error)
-    .find(Boolean);
+  const error = products.map(findProductSchemaError).find(Boolean);
   return error && describeSchemaError(error);
 }
 
 export function findPlanError(plan: SheetPlan, options: FormatOptions): string | undefined {
   const { errors, requiredErrors } = parseSheetForm(createSheetFormValues(plan, options), options);
   return getFirstError(errors, requiredErrors) ?? findProductError(listProducts(plan.lines));
+}
+
+export function findProgressError(
+  progress: LoadProgress,
+  options: FormatOptions,
+): string | undefined {
+  const planError = findPlanError(progress.plan, options);
+  if (planError) return planError;
+
+  const { completedStepCount } = progress;
+  const isInRange =
+    countMixedLoads(progress) <= countAllLoads(progress) &&
+    (completedStepCount === 0 || completedStepCount < listCurrentSteps(progress).length);
+  return isInRange ? undefined : 'Its checked steps don’t match its sheet.';
+}
+
+/** Loads are still mixed from the plan and the progress of an unfinished log. */
+function findLoadError(log: Log, options: FormatOptions): string | undefined {
+  if (log.status === 'finished') return undefined;
+  const plan = getLogPlan(log);
+  const planError = plan ? findPlanError(plan, options) : undefined;
+  return planError ?? (log.loadProgress ? findProgressError(log.loadProgress, options) : undefined);
 }
 
 function findSegmentError({ status, segments }: Log): string | undefined {
@@ -41,15 +74,10 @@ function findSegmentError({ status, segments }: Log): string | undefined {
 
 export function findLogError(log: Log, options: FormatOptions): string | undefined {
   const { errors } = parseRecordForm(createRecordFormValues(log, options), log, options);
-  // Loads are still mixed from the plans of an unfinished log.
-  const plans = log.status === 'finished' ? [] : [getLogPlan(log), log.loadProgress?.plan];
-  const planError = plans
-    .map((plan) => (plan ? findPlanError(plan, options) : undefined))
-    .find(Boolean);
   return (
     getFirstError(errors) ??
     findSegmentError(log) ??
     findProductError(listProducts(log.lines)) ??
-    planError
+    findLoadError(log, options)
   );
 }

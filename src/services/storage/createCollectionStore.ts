@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { RecordStorage, WriteResult } from './createRecordStorage';
-import type { ReadResult, RecordFormat } from './recordFormat';
+import type { ReadResult, RecordFormat, UnreadableReason } from './recordFormat';
 import { splitIntoBatches, type ProgressListener } from '../../utils/batches';
 
 /** Small enough that parsing and validating one batch fits in a frame. */
@@ -21,15 +21,19 @@ export type UpdateResult = WriteResult | { kind: 'not_found' };
 /** Records of one format, one storage key each. `state` changes only after a successful write. */
 export interface CollectionStore<T> {
   state: StoreApi<CollectionState<T>>;
-  /** Reads every record in batches, newest first. Does nothing once they are loaded. */
+  /** Reads every record in batches, newest first. Once they are loaded, retries only failed reads. */
   loadAllRecords(): Promise<void>;
   loadRecord(id: string): Promise<ReadResult<T>>;
+  /** Undefined unless the last read of the record found it unreadable. */
+  getUnreadableReason(id: string): UnreadableReason | undefined;
   saveRecord(record: T): Promise<WriteResult>;
   /** Stops at the first failure; the records before it stay saved. Notifies subscribers once. */
   saveRecords(records: readonly T[], onProgress?: ProgressListener): Promise<WriteResult>;
   /** Serialized read-modify-write. Writes nothing if `update` returns its argument. */
   updateRecord(id: string, update: (current: T) => T): Promise<UpdateResult>;
   removeRecord(id: string): Promise<WriteResult>;
+  /** No other write comes between `shouldRemove` and the removal. Keeps an unreadable record. */
+  removeRecordIf(id: string, shouldRemove: (current: T) => boolean): Promise<WriteResult>;
 }
 
 export function createCollectionStore<T extends { id: string }>(
@@ -52,8 +56,16 @@ export function createCollectionStore<T extends { id: string }>(
     }
   }
 
+  async function retryFailedReads(): Promise<void> {
+    const keys = [...storage.unreadableKeys.getState()]
+      .filter(([key, reason]) => reason === 'read_failed' && key.startsWith(keyPrefix))
+      .map(([key]) => key);
+    for (const batch of splitIntoBatches(keys, READ_BATCH_SIZE)) await readBatch(batch);
+    if (cache.size > state.getState().records.size) publishRecords();
+  }
+
   async function readAllRecords(): Promise<void> {
-    if (state.getState().loadStatus === 'loaded') return;
+    if (state.getState().loadStatus === 'loaded') return accessMutex.runExclusive(retryFailedReads);
     state.setState({ loadStatus: 'loading' });
 
     const keys = await storage.listKeys(keyPrefix);
@@ -91,6 +103,7 @@ export function createCollectionStore<T extends { id: string }>(
     for (const [index, record] of records.entries()) {
       result = await storage.writeRecord(format, keyPrefix + record.id, record);
       if (result.kind !== 'saved') break;
+      storage.clearUnreadableKey(keyPrefix + record.id);
       cache.set(record.id, record);
       onProgress?.((index + 1) / records.length);
     }
@@ -116,14 +129,27 @@ export function createCollectionStore<T extends { id: string }>(
     return result;
   }
 
+  async function applyConditionalRemoval(
+    id: string,
+    shouldRemove: (current: T) => boolean,
+  ): Promise<WriteResult> {
+    const current = await readRecord(id);
+    return current.kind === 'found' && shouldRemove(current.record)
+      ? applyRemoval(id)
+      : { kind: 'saved' };
+  }
+
   return {
     state,
     loadAllRecords: () => loadMutex.runExclusive(readAllRecords),
     loadRecord: (id) => accessMutex.runExclusive(() => readRecord(id)),
+    getUnreadableReason: (id) => storage.unreadableKeys.getState().get(keyPrefix + id),
     saveRecord: (record) => accessMutex.runExclusive(() => writeRecords([record])),
     saveRecords: (records, onProgress) =>
       accessMutex.runExclusive(() => writeRecords(records, onProgress)),
     updateRecord: (id, update) => accessMutex.runExclusive(() => applyUpdate(id, update)),
     removeRecord: (id) => accessMutex.runExclusive(() => applyRemoval(id)),
+    removeRecordIf: (id, shouldRemove) =>
+      accessMutex.runExclusive(() => applyConditionalRemoval(id, shouldRemove)),
   };
 }

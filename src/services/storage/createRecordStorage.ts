@@ -15,6 +15,8 @@ export type WriteResult = { kind: 'saved' } | { kind: 'write_failed' };
 export interface RecordStorage {
   /** The reason for each key that could not be read since launch. */
   unreadableKeys: StoreApi<ReadonlyMap<string, UnreadableReason>>;
+  /** Stops reporting `key` as unreadable. */
+  clearUnreadableKey(key: string): void;
   /** Returns null if the keys cannot be listed. */
   listKeys(prefix: string): Promise<string[] | null>;
   readRecord<T>(format: RecordFormat<T>, key: string): Promise<ReadResult<T>>;
@@ -28,14 +30,20 @@ export function createRecordStorage(storage: KeyValueStorage): RecordStorage {
   const unreadableKeys = createStore<ReadonlyMap<string, UnreadableReason>>(() => new Map());
   const keysToQuarantine = new Set<string>();
 
+  function clearUnreadableKey(key: string): void {
+    if (!unreadableKeys.getState().has(key)) return;
+    keysToQuarantine.delete(key);
+    const reasons = new Map(unreadableKeys.getState());
+    reasons.delete(key);
+    unreadableKeys.setState(reasons, true);
+  }
+
   function trackReadResult<T>(key: string, result: ReadResult<T>): ReadResult<T> {
     if (result.kind === 'unreadable') {
       keysToQuarantine.add(key);
       unreadableKeys.setState((reasons) => new Map(reasons).set(key, result.reason), true);
-    } else if (keysToQuarantine.delete(key)) {
-      const reasons = new Map(unreadableKeys.getState());
-      reasons.delete(key);
-      unreadableKeys.setState(reasons, true);
+    } else {
+      clearUnreadableKey(key);
     }
     return result;
   }
@@ -85,6 +93,7 @@ export function createRecordStorage(storage: KeyValueStorage): RecordStorage {
   async function removeRecord(key: string): Promise<WriteResult> {
     try {
       await storage.removeItem(key);
+      clearUnreadableKey(key);
       return { kind: 'saved' };
     } catch {
       return { kind: 'write_failed' };
@@ -99,5 +108,13 @@ export function createRecordStorage(storage: KeyValueStorage): RecordStorage {
     }
   }
 
-  return { unreadableKeys, listKeys, readRecord, readRecords, writeRecord, removeRecord };
+  return {
+    unreadableKeys,
+    clearUnreadableKey,
+    listKeys,
+    readRecord,
+    readRecords,
+    writeRecord,
+    removeRecord,
+  };
 }
