@@ -9,7 +9,13 @@ import type { FormatOptions } from '../../utils/FormatOptions';
 import { convertToDisplayUnit } from '../../utils/quantities';
 import type { QuantityRange } from '../../utils/quantityInput';
 import { joinParts } from '../../utils/text';
-import { formatDateTime, formatTime, getCalendarDate } from '../../utils/timestamps';
+import {
+  createTimestampAtOffset,
+  formatDateTime,
+  formatTime,
+  getCalendarDate,
+  getUtcOffset,
+} from '../../utils/timestamps';
 import { formatCorrection } from '../logs/corrections';
 import { formatTimeZone } from '../logs/describeLog';
 import { listMissingDetails } from '../logs/listMissingDetails';
@@ -50,16 +56,18 @@ function createQuantityCell(
   return [`${label} (${quantity.units[options.unitSystem]})`, formatNumberCell(value, options)];
 }
 
-/** "2026-06-10 20:30", which a spreadsheet reads as a date and time in every region. */
-function formatTimeCell(timestamp: string | null): string {
-  return timestamp === null ? '' : timestamp.slice(0, 16).replace('T', ' ');
+/** "2026-06-10 20:30", which spreadsheets read in every region, at the "Time zone" cell's offset. */
+function formatTimeCell(log: Log, timestamp: string | null): string {
+  if (timestamp === null) return '';
+  const utcOffset = getUtcOffset(getStartTime(log));
+  return createTimestampAtOffset(Date.parse(timestamp), utcOffset).slice(0, 16).replace('T', ' ');
 }
 
 function listApplicationCells(log: Log, options: FormatOptions): Cell[] {
   return [
     ['Date', getCalendarDate(getStartTime(log))],
-    ['Start', formatTimeCell(getStartTime(log))],
-    ['End', formatTimeCell(getEndTime(log))],
+    ['Start', formatTimeCell(log, getStartTime(log))],
+    ['End', formatTimeCell(log, getEndTime(log))],
     ['Time zone', formatTextCell(formatTimeZone(log))],
     ['Spraying time (min)', formatNumberCell(calculateDurationSec(log.segments) / 60, options, 1)],
     ...TEXT_DETAIL_NAMES.map((name): Cell => [

@@ -24,6 +24,8 @@ import {
 import { formatRate } from '../sheets/rates';
 import { getSheetTitle, listProducts, type Sheet, type SheetLine } from '../sheets/sheetSchema';
 
+const LOAD_INSTRUCTIONS = `${WATER_STEP_TEXT}. Add the products in the order below. ${TOP_UP_STEP_TEXT}.`;
+
 function buildJobSection(job: Job, options: FormatOptions): DocumentSection {
   const total = `${formatInteger(job.tankCount)} (${formatQuantity(job.totalVolumeGal, VOLUME, options)} in all)`;
   return {
@@ -102,7 +104,7 @@ export function buildSheetDocument(
       {
         title: 'Each load',
         kind: 'paragraph',
-        text: `${WATER_STEP_TEXT}. Add the products in the order below. ${TOP_UP_STEP_TEXT}.`,
+        text: job.tankCount === 0 ? '' : LOAD_INSTRUCTIONS,
       },
       {
         title: `${getOrderTitle(listProducts(sheet.lines))} and amounts`,

@@ -8,6 +8,7 @@ import { QUANTITY_DETAIL_NAMES, TEXT_DETAIL_NAMES } from './logFields';
 import type { Correction, Log } from './logSchema';
 import type { FormatOptions } from '../../utils/FormatOptions';
 import type { LabeledValue } from '../../utils/labeledValue';
+import { MAX_INPUT_DECIMAL_PLACES } from '../../utils/quantityInput';
 import { joinParts } from '../../utils/text';
 import { createTimestamp, formatTime } from '../../utils/timestamps';
 import { formatConditions, formatWind } from '../weather/describeWeather';
@@ -16,8 +17,9 @@ import { formatConditions, formatWind } from '../weather/describeWeather';
 function listCorrectableValues(log: Log, options: FormatOptions): Map<string, LabeledValue> {
   const values = new Map<string, LabeledValue>();
   for (const name of TEXT_DETAIL_NAMES) values.set(name, describeTextDetail(log.details, name));
+  // With every digit that can be typed, so that rounding cannot hide a change.
   for (const name of QUANTITY_DETAIL_NAMES)
-    values.set(name, describeQuantityDetail(log.details, name, options));
+    values.set(name, describeQuantityDetail(log.details, name, options, MAX_INPUT_DECIMAL_PLACES));
   describeSegments(log, options).forEach((value, index) => values.set(`segment:${index}`, value));
   for (const line of log.lines) {
     const { id, name } = line.product;

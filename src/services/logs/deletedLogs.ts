@@ -25,10 +25,14 @@ export function restoreDeletedLog(services: Services, logId: string): Promise<Up
   return updateLog(services, logId, (log) => ({ ...log, deletedAt: null }));
 }
 
+function isDeletedLog(log: Log): log is DeletedLog {
+  return log.deletedAt !== null;
+}
+
 /** Most recently deleted first. */
 export function listDeletedLogs(logs: Iterable<Log>): DeletedLog[] {
   return [...logs]
-    .filter((log): log is DeletedLog => log.deletedAt !== null)
+    .filter(isDeletedLog)
     .sort((first, second) => Date.parse(second.deletedAt) - Date.parse(first.deletedAt));
 }
 
@@ -37,10 +41,13 @@ export function countRetentionDaysLeft({ deletedAt }: DeletedLog): number {
   return DELETED_LOG_RETENTION_DAYS - Math.max(0, elapsedDays);
 }
 
+function isExpiredLog(log: Log): boolean {
+  return isDeletedLog(log) && countRetentionDaysLeft(log) <= 0;
+}
+
 /** Loads the history, then removes the deleted logs whose retention period has ended. */
 export async function purgeExpiredLogs({ logs }: Services): Promise<void> {
   await logs.loadAllRecords();
-  for (const log of listDeletedLogs(logs.state.getState().records.values())) {
-    if (countRetentionDaysLeft(log) <= 0) await logs.removeRecord(log.id);
-  }
+  const expiredLogs = [...logs.state.getState().records.values()].filter(isExpiredLog);
+  for (const { id } of expiredLogs) await logs.removeRecordIf(id, isExpiredLog);
 }

@@ -39,17 +39,30 @@ export function getLogTitle(log: Log): string {
   return log.details.fieldName || getMixName(log) || 'Spray log';
 }
 
-/** "Jun 10, 2026, 8:30 PM to 9:45 PM" */
-export function formatSegment({ start, end }: Segment, options: FormatOptions): string {
-  if (end === null) return `${formatDateTime(start, options)}, still running`;
-  const formatEnd = getCalendarDate(start) === getCalendarDate(end) ? formatTime : formatDateTime;
-  return `${formatDateTime(start, options)} to ${formatEnd(end, options)}`;
+/** Adds the UTC offset if it changed after Start, as when a phone crosses a time zone boundary. */
+function formatLogTime(
+  log: Log,
+  timestamp: string,
+  options: FormatOptions,
+  formatWallClock = formatDateTime,
+): string {
+  const text = formatWallClock(timestamp, options);
+  const utcOffset = getUtcOffset(timestamp);
+  return utcOffset === getUtcOffset(getStartTime(log)) ? text : `${text} (UTC${utcOffset})`;
 }
 
-export function describeSegments({ segments }: Log, options: FormatOptions): LabeledValue[] {
-  return segments.map((segment, index) => ({
-    label: segments.length === 1 ? 'Time' : `Segment ${index + 1}`,
-    value: formatSegment(segment, options),
+/** "Jun 10, 2026, 8:30 PM to 9:45 PM" */
+function formatSegment(log: Log, { start, end }: Segment, options: FormatOptions): string {
+  const startText = formatLogTime(log, start, options);
+  if (end === null) return `${startText}, still running`;
+  const formatEnd = getCalendarDate(start) === getCalendarDate(end) ? formatTime : formatDateTime;
+  return `${startText} to ${formatLogTime(log, end, options, formatEnd)}`;
+}
+
+export function describeSegments(log: Log, options: FormatOptions): LabeledValue[] {
+  return log.segments.map((segment, index) => ({
+    label: log.segments.length === 1 ? 'Time' : `Segment ${index + 1}`,
+    value: formatSegment(log, segment, options),
   }));
 }
 
@@ -62,7 +75,7 @@ export function describeTimes(log: Log, options: FormatOptions): LabeledValue[] 
   const endTime = getEndTime(log);
   return [
     { label: 'Start', value: formatDateTime(getStartTime(log), options) },
-    { label: 'End', value: endTime && formatDateTime(endTime, options) },
+    { label: 'End', value: endTime && formatLogTime(log, endTime, options) },
     { label: 'Time zone', value: formatTimeZone(log) },
     { label: 'Spraying time', value: formatDuration(calculateDurationSec(log.segments)) },
     ...(log.segments.length > 1 ? describeSegments(log, options) : []),
@@ -91,10 +104,11 @@ export function describeQuantityDetail(
   details: LogDetails,
   name: QuantityDetailName,
   options: FormatOptions,
+  maxDecimalPlaces?: number,
 ): LabeledValue {
   const { label, quantity } = QUANTITY_DETAILS[name];
   const value = details[name];
-  return { label, value: value && formatQuantity(value, quantity, options) };
+  return { label, value: value && formatQuantity(value, quantity, options, maxDecimalPlaces) };
 }
 
 export function describeDetails(log: Log, options: FormatOptions): ValueGroup[] {

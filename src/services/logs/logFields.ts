@@ -30,13 +30,13 @@ export const QUANTITY_DETAILS = {
   sprayVolumeGpa: SHEET_RANGES.sprayVolumeGpa,
   reentryIntervalHours: {
     label: 'Re-entry interval',
-    quantity: createFixedQuantity('hours'),
+    quantity: createFixedQuantity('hours', 'hour'),
     min: 0,
     max: MAX_REENTRY_INTERVAL_HOURS,
   },
   preharvestIntervalDays: {
     label: 'Pre-harvest interval',
-    quantity: createFixedQuantity('days'),
+    quantity: createFixedQuantity('days', 'day'),
     min: 0,
     max: MAX_PREHARVEST_INTERVAL_DAYS,
   },

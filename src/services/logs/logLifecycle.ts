@@ -1,5 +1,5 @@
 import type { Services } from '../createServices';
-import { loadActiveLog } from './activeLog';
+import { findActiveLog, loadActiveLog } from './activeLog';
 import { copySheetToLog } from './createLog';
 import { captureLocation } from './logLocation';
 import type { Log } from './logSchema';
@@ -16,13 +16,14 @@ async function removeSheetProgress(services: Services, logId: string): Promise<v
   if (log?.mixSheetId) await services.loadProgress.removeRecord(log.mixSheetId);
 }
 
-async function activateDraft(services: Services, logId: string): Promise<StartResult> {
-  const activeLog = await loadActiveLog(services);
-  if (activeLog) return { kind: activeLog.id === logId ? 'saved' : 'other_log_active' };
-
-  const sheetId = services.logs.state.getState().records.get(logId)?.mixSheetId;
+async function activateDraft(services: Services, logId: string): Promise<UpdateResult> {
+  const storedLog = await services.logs.loadRecord(logId);
+  const sheetId = storedLog.kind === 'found' ? storedLog.record.mixSheetId : null;
   const sheet = sheetId ? await services.sheets.loadRecord(sheetId) : null;
   const sheetProgress = sheetId ? await services.loadProgress.loadRecord(sheetId) : null;
+  // Starting without the progress would remove it, and its loads would be dosed again.
+  if (sheetProgress?.kind === 'unreadable' && sheetProgress.reason === 'read_failed')
+    return { kind: 'write_failed' };
 
   // The id is written first: after a kill it points at a draft, whereas the reverse order would
   // leave a running log that launch cannot find.
@@ -30,7 +31,7 @@ async function activateDraft(services: Services, logId: string): Promise<StartRe
   if (result.kind !== 'saved') return result;
 
   return updateLog(services, logId, (draft) => {
-    if (draft.status !== 'draft') return draft;
+    if (draft.status !== 'draft' || draft.deletedAt !== null) return draft;
     const log = copySheetToLog(draft, sheet?.kind === 'found' ? sheet.record : null);
     return startTimer({
       ...log,
@@ -50,12 +51,16 @@ async function setUpActiveLog(services: Services, logId: string): Promise<void> 
 }
 
 /** Resolves once the timer runs. Reminders and the location fix follow without delaying it. */
-export async function startLog(services: Services, logId: string): Promise<StartResult> {
-  const result = await services.logActivationMutex.runExclusive(() =>
-    activateDraft(services, logId),
-  );
-  if (result.kind === 'saved') void setUpActiveLog(services, logId);
-  return result;
+export function startLog(services: Services, logId: string): Promise<StartResult> {
+  return services.logActivationMutex.runExclusive(async (): Promise<StartResult> => {
+    const activeLog = await loadActiveLog(services);
+    if (activeLog) return { kind: activeLog.id === logId ? 'saved' : 'other_log_active' };
+
+    const result = await activateDraft(services, logId);
+    const isActivated = findActiveLog(services.logs.state.getState().records)?.id === logId;
+    if (isActivated) void setUpActiveLog(services, logId);
+    return result;
+  });
 }
 
 export async function finishLog(
@@ -80,10 +85,8 @@ function isEmptyDraft(log: Log): boolean {
 }
 
 /** Removes a draft that was opened and left without adding anything. */
-export function discardEmptyDraft(services: Services, logId: string): Promise<void> {
-  return services.logActivationMutex.runExclusive(async () => {
-    const result = await services.logs.loadRecord(logId);
-    if (result.kind === 'found' && isEmptyDraft(result.record))
-      await services.logs.removeRecord(logId);
-  });
+export async function discardEmptyDraft(services: Services, logId: string): Promise<void> {
+  await services.logActivationMutex.runExclusive(() =>
+    services.logs.removeRecordIf(logId, isEmptyDraft),
+  );
 }

@@ -39,7 +39,7 @@ export function findIntervalSource(
   const hasSameProducts = ({ lines }: Log): boolean =>
     lines.length === products.length &&
     lines.every((line) => products.some(({ id }) => id === line.product.id));
-  if (products.length === 0) return undefined;
+  if (products.length === 0 || crop === '') return undefined;
   return sources.find(
     (log) =>
       log.details.crop.toLowerCase() === crop.toLowerCase() &&
