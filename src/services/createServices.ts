@@ -62,6 +62,8 @@ export interface Services {
   regionOptions: StoreApi<RegionOptions>;
   reminderStatus: StoreApi<'scheduled' | 'denied' | 'failed'>;
 
+  /** Keeps a slow refresh from replacing the catalog, or removing the chunks, of a later one. */
+  catalogRefreshMutex: Mutex;
   feedbackFlushMutex: Mutex;
   /** Keeps a flush from seeing a queue entry whose report is still being written. */
   feedbackWriteMutex: Mutex;
@@ -102,6 +104,7 @@ export function createServices(device: Device, api: ApiClient): Services {
     regionOptions: createStore(() => readRegionOptions(device.region)),
     reminderStatus: createStore(() => 'scheduled'),
 
+    catalogRefreshMutex: new Mutex(),
     feedbackFlushMutex: new Mutex(),
     feedbackWriteMutex: new Mutex(),
     logActivationMutex: new Mutex(),

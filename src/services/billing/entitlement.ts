@@ -28,28 +28,30 @@ export const DEFAULT_ENTITLEMENT: Entitlement = {
   verifiedAt: null,
 };
 
-/** Stores the app store's answer. Without an answer, the last verified entitlement stands. */
+/** Without an answer from the app store, the last verified `entitlement` stands. */
+function applyBillingResult(entitlement: Entitlement, result: PurchaseResult): Entitlement {
+  if (!['owned', 'pending', 'not_owned'].includes(result.kind)) return entitlement;
+  return {
+    weatherUnlocked: result.kind === 'owned',
+    isPurchasePending: result.kind === 'pending',
+    purchaseRef: result.kind === 'owned' ? result.purchaseRef : null,
+    verifiedAt: createTimestamp(),
+  };
+}
+
 export function saveBillingResult(
   services: Services,
   result: PurchaseResult,
 ): Promise<WriteResult> {
-  const isAnswer = ['owned', 'pending', 'not_owned'].includes(result.kind);
-  return services.entitlement.updateValue((entitlement) => {
-    if (!isAnswer) return entitlement;
-    return {
-      weatherUnlocked: result.kind === 'owned',
-      isPurchasePending: result.kind === 'pending',
-      purchaseRef: result.kind === 'owned' ? result.purchaseRef : null,
-      verifiedAt: createTimestamp(),
-    };
-  });
+  return services.entitlement.updateValue((entitlement) => applyBillingResult(entitlement, result));
 }
 
 export async function verifyEntitlement(services: Services): Promise<void> {
   const entitlementBeforeQuery = services.entitlement.state.getState();
   const result = await services.device.billing.getEntitlement();
-  // A purchase that completed during the query is newer than a negative answer.
-  const isStale =
-    result.kind !== 'owned' && services.entitlement.state.getState() !== entitlementBeforeQuery;
-  if (!isStale) await saveBillingResult(services, result);
+  await services.entitlement.updateValue((entitlement) => {
+    // A purchase that completed during the query is newer than a negative answer.
+    const isStale = result.kind !== 'owned' && entitlement !== entitlementBeforeQuery;
+    return isStale ? entitlement : applyBillingResult(entitlement, result);
+  });
 }

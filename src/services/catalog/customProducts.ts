@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MAX_INGREDIENT_COUNT } from '../../config/limits';
 import type { RateUnit } from '../../config/rateUnits';
 import { nameSchema } from '../../utils/textSchemas';
-import { createTimestamp, timestampSchema } from '../../utils/timestamps';
+import { createLaterTimestamp, createTimestamp, timestampSchema } from '../../utils/timestamps';
 import type { Services } from '../createServices';
 import type { Ingredient } from './ingredients';
 import {
@@ -150,8 +150,10 @@ export function saveCustomProduct(
   services: Services,
   product: CustomProduct,
 ): Promise<WriteResult> {
+  const savedProduct = services.customProducts.state.getState().records.get(product.id);
+  const updatedAt = savedProduct ? createLaterTimestamp(savedProduct.updatedAt) : product.updatedAt;
   return runWrites([
-    () => services.customProducts.saveRecord(product),
+    () => services.customProducts.saveRecord({ ...product, updatedAt }),
     () => services.mix.updateValue((products) => refreshMix(products, [product])),
   ]);
 }

@@ -13,15 +13,22 @@ export function getCatalog(services: Services): Catalog {
   return services.downloadedCatalog.getState() ?? loadBundledCatalog();
 }
 
-/** Switches to the stored download if its version is above that of the catalog in use. */
-async function loadDownloadedCatalog(services: Services): Promise<void> {
-  await services.catalogManifest.loadValue();
-  const { download } = services.catalogManifest.state.getState();
-  if (!download || download.catalogVersion <= getCatalog(services).catalogVersion) return;
+/** Switches to the stored download if it is newer than the bundled catalog, or else removes it. */
+async function loadDownloadedCatalog({
+  catalogManifest,
+  downloadedCatalog,
+  recordStorage,
+}: Services): Promise<void> {
+  await catalogManifest.loadValue();
+  const { download } = catalogManifest.state.getState();
+  if (!download || downloadedCatalog.getState()) return;
 
-  const catalog = await readCatalogChunks(services.recordStorage, download);
-  if (catalog) services.downloadedCatalog.setState(catalog, true);
-  else await removeStaleChunks(services.recordStorage, null);
+  if (download.catalogVersion > loadBundledCatalog().catalogVersion) {
+    downloadedCatalog.setState(await readCatalogChunks(recordStorage, download), true);
+  } else {
+    await removeStaleChunks(recordStorage, null);
+    await catalogManifest.updateValue((manifest) => ({ ...manifest, download: null }));
+  }
 }
 
 /** The current mix follows the catalog, unlike sheets and logs. */
@@ -37,6 +44,8 @@ async function saveDownloadedCatalog(
   catalog: Catalog,
 ): Promise<RefreshOutcome> {
   const { recordStorage, catalogManifest } = services;
+  // With no download in use, any stored chunk belongs to an unreadable or incomplete copy.
+  if (!services.downloadedCatalog.getState()) await removeStaleChunks(recordStorage, null);
   const download = await writeCatalogChunks(recordStorage, catalog);
   // The manifest is the commit point: a kill before this write leaves the earlier copy in use.
   const result =
@@ -50,8 +59,7 @@ async function saveDownloadedCatalog(
   return 'updated';
 }
 
-/** Loads the stored catalog, then replaces it only with a complete, valid and newer response. */
-export async function refreshCatalog(services: Services): Promise<RefreshOutcome> {
+async function checkForNewerCatalog(services: Services): Promise<RefreshOutcome> {
   await loadDownloadedCatalog(services);
   await applyCatalogToMix(services);
   const { catalogVersion } = getCatalog(services);
@@ -66,4 +74,9 @@ export async function refreshCatalog(services: Services): Promise<RefreshOutcome
     lastCheckedAt: createTimestamp(),
   }));
   return 'current';
+}
+
+/** Loads the stored catalog, then replaces it only with a complete, valid and newer response. */
+export function refreshCatalog(services: Services): Promise<RefreshOutcome> {
+  return services.catalogRefreshMutex.runExclusive(() => checkForNewerCatalog(services));
 }
