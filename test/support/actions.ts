@@ -5,6 +5,8 @@ import { getButton, getField, type Name } from './queries';
 
 export async function tapControl(role: string, name: Name) {
   const control = screen.getByRole(role, { name });
+  // A dialog's confirm button is disabled for one cooldown after it appears.
+  if (control.props.accessibilityState?.disabled) await flushUpdates();
   expect(control).toBeEnabled();
   fireEvent.press(control);
   await flushUpdates();

@@ -12,6 +12,22 @@ function getTextContent(node: Element | string): string {
   return typeof node === 'string' ? node : node.children.map(getTextContent).join('');
 }
 
+/** Returns the closest host ancestor of `element` whose props satisfy `predicate`. */
+function findAncestor(element: Element, predicate: (props: Element['props']) => boolean) {
+  let ancestor = element.parent;
+  while (ancestor && !(typeof ancestor.type === 'string' && predicate(ancestor.props))) {
+    ancestor = ancestor.parent;
+  }
+  return ancestor;
+}
+
+/** FlashList recycles its cells, so their order in the tree differs from that on screen. */
+function sortByCellIndex(elements: Element[]) {
+  const getCellIndex = (element: Element) =>
+    findAncestor(element, (props) => props.index !== undefined)?.props.index ?? 0;
+  return elements.toSorted((first, second) => getCellIndex(first) - getCellIndex(second));
+}
+
 export function getButton(name: Name) {
   return screen.getByRole('button', { name });
 }
@@ -26,12 +42,12 @@ export function getField(label: string) {
 
 /** Returns the accessibility labels of the visible elements with `role`, in screen order. */
 export function listLabels(role: string, name?: Name) {
-  return screen.queryAllByRole(role, { name }).map(getLabel);
+  return sortByCellIndex(screen.queryAllByRole(role, { name })).map(getLabel);
 }
 
 /** Returns the visible texts that match `pattern`, in screen order. */
 export function listTexts(pattern: RegExp) {
-  return screen.queryAllByText(pattern).map(getTextContent);
+  return sortByCellIndex(screen.queryAllByText(pattern)).map(getTextContent);
 }
 
 export function listErrors() {
@@ -49,22 +65,13 @@ export function listMixingOrder() {
 
 /** Returns the product names of the rendered picker or favorites rows. */
 export function listProductRows() {
-  return screen
-    .queryAllByLabelText(/^Info on /)
-    .map((row) => getLabel(row).replace('Info on ', ''));
+  return sortByCellIndex(screen.queryAllByLabelText(/^Info on /)).map((row) =>
+    getLabel(row).replace('Info on ', ''),
+  );
 }
 
 export function getCurrentLoadStep() {
   return getLabel(screen.getByRole('group', { name: /^Add now: / })).replace('Add now: ', '');
-}
-
-/** Returns the closest host ancestor of `element` whose props satisfy `predicate`. */
-export function findAncestor(element: Element, predicate: (props: Element['props']) => boolean) {
-  let ancestor = element.parent;
-  while (ancestor && !(typeof ancestor.type === 'string' && predicate(ancestor.props))) {
-    ancestor = ancestor.parent;
-  }
-  return ancestor;
 }
 
 /** Returns the value beside `label` in a `ValueList`. */

@@ -12,8 +12,8 @@ import type { Log } from '../../src/services/logs/logSchema';
 import { sortProductsByMixRank } from '../../src/services/mix/sortProductsByMixRank';
 import type { Settings } from '../../src/services/settings/settingsSchema';
 import type { Sheet } from '../../src/services/sheets/sheetSchema';
-import type { CollectionStore } from '../../src/services/storage/createCollectionStore';
 import { runWrites } from '../../src/services/storage/runWrites';
+import { loadRecords } from '../factories/services';
 import { createFakeDevice, type FakeDevice } from '../fakes/createFakeDevice';
 import { FakeApiClient } from '../fakes/FakeApiClient';
 
@@ -43,11 +43,6 @@ export interface RenderOptions extends Dependencies {
   settings?: Partial<Settings>;
 }
 
-async function readRecords<T>(store: CollectionStore<T>) {
-  await store.loadAllRecords();
-  return [...store.state.getState().records.values()];
-}
-
 /** Launches the app on whatever `device` has stored, which by default is nothing. */
 export async function launchApp({
   device = createFakeDevice(),
@@ -70,8 +65,8 @@ export async function launchApp({
       jest.setSystemTime(add(new Date(), downtime));
       await mountApp();
     },
-    readStoredSheets: () => readRecords(createServices(device, api).sheets),
-    readStoredLogs: () => readRecords(createServices(device, api).logs),
+    readStoredSheets: () => loadRecords(createServices(device, api).sheets),
+    readStoredLogs: () => loadRecords(createServices(device, api).logs),
   };
 }
 
