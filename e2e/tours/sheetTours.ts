@@ -79,7 +79,6 @@ export const SHEET_TOURS: Record<string, Tour> = {
     await visitState('sheet-changed');
     await app.tapButton('Added', 'Added', 'Added', 'Load is ready');
     await visitState('next-load');
-    await app.page.waitForTimeout(500);
     await app.tapButton('Use the new amounts from here');
     await visitState('complete');
     await app.tapButton('Done', 'Back', /^Longest names/, 'Load the tank', 'Added', 'Added');

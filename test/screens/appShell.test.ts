@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '../../src/components/navigation/TabBar';
 import { createFakeDevice } from '../fakes/createFakeDevice';
 import { openTab, tapButton } from '../support/actions';
 import { advanceClock } from '../support/clock';
@@ -13,7 +14,7 @@ describe('label notice', () => {
     await launchApp();
 
     expectText(/Read and follow each product’s label/);
-    expect(listLabels('tab')).toEqual([]);
+    expect(listLabels(TAB_ROLE, /^(Mix|Sheets|Logs|Favorites|Settings)$/)).toEqual([]);
   });
 
   it('returns on the next launch if it was not accepted', async () => {
@@ -31,7 +32,13 @@ describe('label notice', () => {
     await app.restartApp();
 
     expectNoText('The label comes first');
-    expect(listLabels('tab')).toEqual(['Mix', 'Sheets', 'Logs', 'Favorites', 'Settings']);
+    expect(listLabels(TAB_ROLE, /^(Mix|Sheets|Logs|Favorites|Settings)$/)).toEqual([
+      'Mix',
+      'Sheets',
+      'Logs',
+      'Favorites',
+      'Settings',
+    ]);
   });
 });
 

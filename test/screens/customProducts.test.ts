@@ -61,7 +61,7 @@ describe('a custom product', () => {
   it('requires a name, a category and a formulation', async () => {
     await renderApp();
 
-    await tapButton('Add products', 'Not listed?', 'Save and add to mix');
+    await tapButton('Add products', 'Add own', 'Save and add to mix');
 
     expect(listErrors()).toEqual([
       'Enter the name on the label.',

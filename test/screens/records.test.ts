@@ -103,7 +103,7 @@ describe('a past job', () => {
 
     await tapButton('Save record', 'Back');
 
-    expect(getButton('North 90')).toHaveTextContent(/Soybean post · 90 ac · 1 h.*Finished/);
+    expect(getButton('North 90')).toHaveTextContent(/Finished.*Soybean post · 90 ac · 1 h/);
   });
 
   it.each([

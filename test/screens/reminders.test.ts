@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '../../src/components/navigation/TabBar';
 import { fillFields, openTab, tapButton } from '../support/actions';
 import { dispatchEvent } from '../support/clock';
 import { startLog } from '../support/flows';
@@ -73,7 +74,7 @@ describe('a reminder tap', () => {
     await dispatchEvent(() => reminders.emitTap(logId));
     await tapButton('Back');
 
-    expect(screen.getByRole('tab', { name: 'Logs' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Logs' })).toBeSelected();
   });
 
   it('does not discard a form above the log without a confirmation', async () => {

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { advanceClock, flushUpdates } from './clock';
 import { getButton, getField, type Name } from './queries';
+import { TAB_ROLE } from '../../src/components/navigation/TabBar';
 
 export async function tapControl(role: string, name: Name) {
   const control = screen.getByRole(role, { name });
@@ -25,7 +26,7 @@ export async function doubleTapButton(name: Name, secondName = name) {
 }
 
 export async function openTab(name: string) {
-  await tapControl('tab', name);
+  await tapControl(TAB_ROLE, name);
 }
 
 /** Replaces the text of each field, by label, and leaves the field. */

@@ -2,7 +2,7 @@ import { Component, type ReactNode } from 'react';
 
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { FixedScreen } from '../ui/Screen';
+import { TabScreen } from '../ui/Screen';
 
 interface ErrorBoundaryState {
   hasError: boolean;
@@ -18,7 +18,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
   render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
     return (
-      <FixedScreen>
+      <TabScreen title="Tankside">
         <EmptyState
           icon="wrench-outline"
           title="Something went wrong"
@@ -26,7 +26,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
         >
           <Button label="Reopen Tankside" onPress={() => this.setState({ hasError: false })} />
         </EmptyState>
-      </FixedScreen>
+      </TabScreen>
     );
   }
 }

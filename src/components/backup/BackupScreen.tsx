@@ -63,7 +63,7 @@ export function BackupScreen(): ReactNode {
         />
         <ListRow
           icon="call-merge"
-          title="Restoring only adds"
+          title="Restoring deletes nothing"
           subtitle="You see a preview first, and newer records on this phone stay."
         />
       </ListCard>

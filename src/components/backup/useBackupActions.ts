@@ -3,7 +3,7 @@ import { collectBackup, serializeBackup } from '../../services/backup/createBack
 import { loadAllCollections } from '../../services/backup/loadAllCollections';
 import { parseBackup } from '../../services/backup/parseBackup';
 import { importPickedFile } from '../../services/backup/transferFile';
-import type { ProgressListener } from '../../utils/batches';
+import { yieldToEventLoop, type ProgressListener } from '../../utils/batches';
 import { useServices } from '../app/contexts';
 import { useFormatOptions } from '../app/useFormatOptions';
 import { useWrite } from '../app/useWrite';
@@ -45,6 +45,8 @@ export function useBackupActions(): BackupActions {
         dismissLabel: 'Not yet',
       });
       if (!isSaved) return;
+      // iOS would present the next share sheet on the dialog, unless that has unmounted.
+      await yieldToEventLoop();
     }
     await runWrite(() =>
       services.settings.updateValue((settings) => ({

@@ -64,7 +64,7 @@ export function PurchaseScreen({ navigation }: ScreenProps<'Purchase'>): ReactNo
   }
 
   function getBanner(): BannerProps | undefined {
-    if (lastOutcome) return OUTCOME_BANNERS[lastOutcome];
+    if (lastOutcome && lastOutcome !== 'pending') return OUTCOME_BANNERS[lastOutcome];
     if (isPurchasePending) return OUTCOME_BANNERS.pending;
     return price.data === null ? OUTCOME_BANNERS.unavailable : undefined;
   }

@@ -16,7 +16,8 @@ import {
 import { listIngredients } from '../../services/catalog/ingredients';
 import type { Product } from '../../services/catalog/productSchema';
 import { getDefaultRegistrationNumber } from '../../services/logs/createLog';
-import { refreshMix, removeProduct } from '../../services/mix/mixProducts';
+import { isCustomOrder, refreshMix } from '../../services/mix/mixProducts';
+import { sortProductsByMixRank } from '../../services/mix/sortProductsByMixRank';
 import { memoizeByReference } from '../../utils/collections';
 import { useServices } from '../app/contexts';
 import { useWrite } from '../app/useWrite';
@@ -58,7 +59,7 @@ export function CustomProductScreen({
   const runWrite = useWrite();
   const { confirmAction } = useDialogs();
   const { runAction } = useExclusiveAction();
-  const { updateProducts, toggleProduct } = useProductList(listName);
+  const { products: selectedProducts, updateProducts, toggleProduct } = useProductList(listName);
   const catalogIngredients = getIngredients(useCatalog().products);
 
   const isEditing = baseProduct !== undefined && isCustomProduct(baseProduct);
@@ -77,9 +78,15 @@ export function CustomProductScreen({
 
     if (isEditing) {
       await updateProducts((products) => refreshMix(products, [product]));
-    } else {
+    } else if (selectedProducts.some((selected) => selected.id === baseProduct?.id)) {
       // A corrected copy replaces its original, so that one product is not dosed twice.
-      if (baseProduct) await updateProducts((products) => removeProduct(products, baseProduct.id));
+      await updateProducts((products) => {
+        const updatedProducts = products.map((other) =>
+          other.id === baseProduct?.id ? product : other,
+        );
+        return isCustomOrder(products) ? updatedProducts : sortProductsByMixRank(updatedProducts);
+      });
+    } else {
       await toggleProduct(product, false);
     }
     disableGuard();

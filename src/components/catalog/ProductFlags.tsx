@@ -5,16 +5,23 @@ import type { Product } from '../../services/catalog/productSchema';
 import { joinParts } from '../../utils/text';
 import { Text } from '../ui/Text';
 
+function formatWarnings({ isRestrictedUse, formulationSource }: Product): string {
+  return joinParts([
+    isRestrictedUse && 'Restricted use',
+    formulationSource === 'uncertain' && 'Check the label',
+  ]);
+}
+
+export function formatProductFlags(product: Product): string {
+  return joinParts([isCustomProduct(product) && 'Your own product', formatWarnings(product)]);
+}
+
 /** The line under a product's name that says what needs attention, if anything does. */
 export function ProductFlags({ product }: { product: Product }): ReactNode {
-  const warnings = joinParts([
-    product.isRestrictedUse && 'Restricted use',
-    product.formulationSource === 'uncertain' && 'Check the label',
-  ]);
-  const text = joinParts([isCustomProduct(product) && 'Your own product', warnings]);
+  const text = formatProductFlags(product);
   if (text === '') return null;
   return (
-    <Text variant="label" color={warnings ? 'warning' : 'primary'}>
+    <Text variant="label" color={formatWarnings(product) ? 'warning' : 'primary'}>
       {text}
     </Text>
   );

@@ -14,7 +14,7 @@ import { Button } from '../ui/Button';
 import { Chip, ChipScroller } from '../ui/Chip';
 import { EmptyState, LoadingState } from '../ui/EmptyState';
 import { WrapRow } from '../ui/layout';
-import { FixedScreen, screenStyles } from '../ui/Screen';
+import { SearchScreen, screenStyles } from '../ui/Screen';
 import { SearchField } from '../ui/SearchField';
 
 const CATEGORY_FILTERS = [...CATEGORIES, 'custom'] as const;
@@ -49,7 +49,7 @@ export function ProductPickerScreen({
 
   const footer = (
     <WrapRow>
-      <Button variant="secondary" label="Not listed?" onPress={createCustomProduct} flexGrow={1} />
+      <Button variant="secondary" label="Add own" onPress={createCustomProduct} flexGrow={1} />
       <Button
         label={listName === 'mix' ? 'Show mixing order' : 'Done'}
         onPress={navigation.goBack}
@@ -59,7 +59,7 @@ export function ProductPickerScreen({
   );
 
   return (
-    <FixedScreen footer={footer}>
+    <SearchScreen footer={footer}>
       <Header action={counter} />
       <View style={screenStyles.listControls}>
         <SearchField
@@ -114,6 +114,6 @@ export function ProductPickerScreen({
           />
         </EmptyState>
       )}
-    </FixedScreen>
+    </SearchScreen>
   );
 }

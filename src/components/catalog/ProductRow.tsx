@@ -2,10 +2,11 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { FormulationBadge } from './FormulationBadge';
-import { ProductFlags } from './ProductFlags';
+import { formatProductFlags, ProductFlags } from './ProductFlags';
 import { SPACING } from '../../config/theme';
 import { formatProductSummary } from '../../services/catalog/productLabels';
 import type { Product } from '../../services/catalog/productSchema';
+import { joinParts } from '../../utils/text';
 import { FavoriteButton } from '../favorites/FavoriteButton';
 import { ListCardItem, type ListPosition } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -47,7 +48,7 @@ export const ProductRow = memo(function ProductRow({
           role="checkbox"
           aria-checked={isSelected}
           aria-label={product.name}
-          accessibilityHint={summary}
+          accessibilityHint={joinParts([formatProductFlags(product), summary])}
           onPress={() => onToggle(product, isSelected)}
           style={styles.toggle}
         >

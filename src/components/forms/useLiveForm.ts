@@ -43,6 +43,11 @@ export function useLiveForm<Values extends FieldValues>(
       [getValues, setValue],
     ),
     isTouched: (path) => Boolean(getByPath(touchedFields, path)),
-    markSaved: (savedValues) => reset(savedValues),
+    markSaved(savedValues) {
+      const currentValues = getValues();
+      reset(savedValues);
+      // Text that was typed during the write stays, as an unsaved change.
+      reset(currentValues, { keepDefaultValues: true });
+    },
   };
 }

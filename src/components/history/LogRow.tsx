@@ -14,7 +14,7 @@ import { useFormatOptions } from '../app/useFormatOptions';
 import { LogStatusBadge } from '../logs/LogStatusBadge';
 import { useStackNavigation } from '../navigation/routes';
 import { ListCardItem, type ListPosition } from '../ui/Card';
-import { Column, TextColumn, WrapRow } from '../ui/layout';
+import { Column, SplitRow } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -42,22 +42,22 @@ export const LogRow = memo(function LogRow({
             {format(startDate, 'EEE')}
           </Text>
         </Column>
-        <WrapRow isFlexible gap="xs">
-          <TextColumn>
+        <Column isFlexible>
+          <SplitRow>
             <Text variant="title">{getLogTitle(log)}</Text>
-            {subtitle !== '' && (
-              <Text variant="secondary" color="textMuted">
-                {subtitle}
-              </Text>
-            )}
-            {missingDetailCount > 0 && (
-              <Text variant="label" color="warning">
-                {formatCount(missingDetailCount, 'record detail')} missing
-              </Text>
-            )}
-          </TextColumn>
-          <LogStatusBadge status={log.status} />
-        </WrapRow>
+            <LogStatusBadge status={log.status} />
+          </SplitRow>
+          {subtitle !== '' && (
+            <Text variant="secondary" color="textMuted">
+              {subtitle}
+            </Text>
+          )}
+          {missingDetailCount > 0 && (
+            <Text variant="label" color="warning">
+              {formatCount(missingDetailCount, 'record detail')} missing
+            </Text>
+          )}
+        </Column>
       </Touchable>
     </ListCardItem>
   );

@@ -81,8 +81,8 @@ function LoadChecklist({ checklist }: { checklist: Checklist }): ReactNode {
   const mixedLoadCount = countMixedLoads(progress);
   const isStartOfLoad = currentStep !== undefined && completedStepCount === 0;
 
-  function saveProgress(nextProgress: LoadProgress): void {
-    void runAction(() => runWrite(() => saveLoadProgress(services, owner, nextProgress)));
+  function saveProgress(nextProgress: LoadProgress): Promise<boolean> {
+    return runWrite(() => saveLoadProgress(services, owner, nextProgress));
   }
 
   async function restartChecklist(): Promise<void> {
@@ -92,7 +92,7 @@ function LoadChecklist({ checklist }: { checklist: Checklist }): ReactNode {
       confirmLabel: 'Clear the checklist',
       isDangerous: true,
     });
-    if (isConfirmed) saveProgress(createLoadProgress(latestPlan));
+    if (isConfirmed) await saveProgress(createLoadProgress(latestPlan));
   }
 
   function scrollToCurrentStep({ nativeEvent }: LayoutChangeEvent): void {
@@ -109,7 +109,7 @@ function LoadChecklist({ checklist }: { checklist: Checklist }): ReactNode {
         label="Undo"
         isDisabled={isRunning || !canUndoStep(progress)}
         flexGrow={1}
-        onPress={() => saveProgress(undoStep(progress))}
+        onPress={() => runAction(() => saveProgress(undoStep(progress)))}
       />
       {currentStep ? (
         <Button
@@ -117,7 +117,7 @@ function LoadChecklist({ checklist }: { checklist: Checklist }): ReactNode {
           label={currentStep === steps.at(-1) ? 'Load is ready' : 'Added'}
           isDisabled={isRunning}
           flexGrow={6}
-          onPress={() => saveProgress(completeStep(progress))}
+          onPress={() => runAction(() => saveProgress(completeStep(progress)))}
         />
       ) : (
         <Button label="Done" isDisabled={isRunning} flexGrow={6} onPress={navigation.goBack} />

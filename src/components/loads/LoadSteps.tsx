@@ -12,6 +12,7 @@ import { Column, Row, SplitRow, TextColumn, WrapRow } from '../ui/layout';
 import { STEP_NUMBER_SIZE, StepNumber } from '../ui/StepNumber';
 import { TankGauge } from '../ui/TankGauge';
 import { Text } from '../ui/Text';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 interface StepListProps {
   steps: readonly LoadStep[];
@@ -74,15 +75,11 @@ export function CurrentStepCard({
     step,
     useFormatOptions(),
   );
+  const label = `Add now: ${title}, ${amountText}`;
+  useAnnouncement(label);
   return (
     <EmphasisCard>
-      <Column
-        gap="xs"
-        accessible
-        role="group"
-        aria-live="polite"
-        aria-label={`Add now: ${title}, ${amountText}`}
-      >
+      <Column gap="xs" accessible role="group" aria-label={label} accessibilityHint={containerText}>
         <SplitRow>
           <Text variant="overline" color="onEmphasisMuted">
             {step.kind === 'spray_residual' ? 'Now' : 'Add now'}

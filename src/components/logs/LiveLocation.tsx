@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { LocationCard } from './LocationCard';
@@ -58,6 +58,16 @@ export const LiveLocation = memo(function LiveLocation({
   const permissionProblem = useForegroundValue(readPermissionProblem);
   const isLocating = status === 'locating';
   const requestFix = (): void => void captureLocation(services, logId);
+
+  // Retries once the user returns from the system settings with the cause resolved.
+  useEffect(() => {
+    if (status !== 'denied' && status !== 'services_off') return;
+    const { location, system } = services.device;
+    return system.subscribeToForeground(async () => {
+      if (['granted', 'approximate'].includes(await location.getPermissionStatus()))
+        await captureLocation(services, logId);
+    });
+  }, [logId, services, status]);
 
   function getProblem(): LocationProblem | undefined {
     if (status === 'locating') return undefined;

@@ -17,7 +17,7 @@ import { Button } from '../ui/Button';
 import { ListCardItem, type ListPosition } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
-import { FixedScreen } from '../ui/Screen';
+import { SearchScreen } from '../ui/Screen';
 import { useExclusiveAction } from '../ui/useExclusiveAction';
 
 export function NewLogScreen({ navigation, route }: ScreenProps<'NewLog'>): ReactNode {
@@ -59,7 +59,7 @@ export function NewLogScreen({ navigation, route }: ScreenProps<'NewLog'>): Reac
   }
 
   return (
-    <FixedScreen
+    <SearchScreen
       footer={
         <Button
           variant={sheets.length > 0 ? 'secondary' : 'primary'}
@@ -83,6 +83,6 @@ export function NewLogScreen({ navigation, route }: ScreenProps<'NewLog'>): Reac
           />
         </CollectionFallback>
       )}
-    </FixedScreen>
+    </SearchScreen>
   );
 }

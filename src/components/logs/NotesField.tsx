@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 
 import { MAX_NOTES_LENGTH } from '../../config/limits';
 import type { Log } from '../../services/logs/logSchema';
@@ -11,15 +11,22 @@ import { TextField } from '../ui/TextField';
 
 export function NotesField({ log }: { log: Log }): ReactNode {
   const services = useServices();
-  const [text, setText] = useState(log.notes);
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const text = typedText ?? log.notes;
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
   useUnsavedChangesGuard(hasWriteFailed);
 
   async function saveNotes(notes: string): Promise<void> {
-    setText(notes);
+    setTypedText(notes);
     const result = await updateLog(services, log.id, (currentLog) => ({ ...currentLog, notes }));
     setHasWriteFailed(result.kind === 'write_failed');
   }
+
+  // Finish replaces this field without a navigation event for the guard to intercept.
+  const retryFailedWrite = useEffectEvent(() => {
+    if (hasWriteFailed) void saveNotes(text);
+  });
+  useEffect(() => () => retryFailedWrite(), []);
 
   return (
     <>

@@ -98,6 +98,6 @@ export function MixScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  links: { marginVertical: -SPACING.md },
+  links: { marginVertical: -SPACING.sm },
   footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
 });

@@ -10,8 +10,9 @@ import type { Product } from '../../services/catalog/productSchema';
 import { getOrderTitle, TOP_UP_STEP_TEXT, WATER_STEP_TEXT } from '../../services/mix/mixLabels';
 import { isCustomOrder, moveProduct, removeProduct } from '../../services/mix/mixProducts';
 import { sortProductsByMixRank } from '../../services/mix/sortProductsByMixRank';
+import { joinParts } from '../../utils/text';
 import { FormulationBadge } from '../catalog/FormulationBadge';
-import { ProductFlags } from '../catalog/ProductFlags';
+import { formatProductFlags, ProductFlags } from '../catalog/ProductFlags';
 import { useStackNavigation, type ProductListName } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { ListCard } from '../ui/Card';
@@ -93,7 +94,10 @@ export function MixingOrder({ listName }: { listName: ProductListName }): ReactN
             <View key={product.id} style={styles.productStep}>
               <Touchable
                 aria-label={`Step ${index + 1}: ${product.name}`}
-                accessibilityHint={formatProductRole(product)}
+                accessibilityHint={joinParts([
+                  formatProductFlags(product),
+                  formatProductRole(product),
+                ])}
                 onPress={() => navigation.navigate('ProductDetail', { product, listName })}
                 style={styles.product}
               >

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import type { TabParamList } from './routes';
 import { RADIUS, SPACING } from '../../config/theme';
@@ -18,6 +18,9 @@ const TABS: { name: keyof TabParamList; icon: IconName }[] = [
   { name: 'Settings', icon: 'cog-outline' },
 ];
 
+/** iOS has no accessibility trait for a tab. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 /** Five labels must fit side by side on a 320 pt screen. */
 const MAX_LABEL_FONT_SCALE = 1.1;
 
@@ -33,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={name}
               aria-selected={isSelected}
               accessibilityShowsLargeContentViewer

@@ -39,10 +39,9 @@ export function RecordProducts({ log }: { log: Log }): ReactNode {
                 value={total?.text ?? null}
                 detail={total?.compoundText ?? undefined}
               />
-              <AmountCell
-                label="Reg. no."
-                value={lacksRegistrationNumber(line) ? null : line.registrationNumber || '–'}
-              />
+              {(line.registrationNumber !== '' || lacksRegistrationNumber(line)) && (
+                <AmountCell label="Reg. no." value={line.registrationNumber || null} />
+              )}
             </Grid>
           </Card>
         );

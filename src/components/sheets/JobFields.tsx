@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { SheetForm } from './useSheetForm';
 import type { SheetHistory } from '../../services/sheets/sheetHistory';
@@ -15,7 +16,7 @@ import { QuantityField } from '../forms/QuantityField';
 import { Banner } from '../ui/Banner';
 import { Chip, ChipGroup, ChipScroller } from '../ui/Chip';
 import { FieldError } from '../ui/Field';
-import { Column, Grid } from '../ui/layout';
+import { Column, Grid, TextColumn, WrapRow } from '../ui/layout';
 import { TextField } from '../ui/TextField';
 
 const MAX_FIELD_SUGGESTION_COUNT = 12;
@@ -80,23 +81,27 @@ export function JobFields({ form, history }: JobFieldsProps): ReactNode {
   const oneAcreText = options.unitSystem === 'us' ? '1 acre' : formatQuantity(1, AREA, options);
   return (
     <Column gap="sm">
-      <Grid columnCount={2}>
-        <TextField
-          label="Sheet name"
-          placeholder="Optional"
-          value={values.name}
-          error={getError('name')}
-          onChangeText={(text) => setValue('name', text)}
-        />
-        <TextField
-          label="Field name"
-          placeholder="Optional"
-          autoCapitalize="words"
-          value={values.fieldName}
-          error={getError('fieldName')}
-          onChangeText={(text) => setValue('fieldName', text)}
-        />
-      </Grid>
+      <WrapRow style={styles.nameFields}>
+        <TextColumn>
+          <TextField
+            label="Sheet name"
+            placeholder="Optional"
+            value={values.name}
+            error={getError('name')}
+            onChangeText={(text) => setValue('name', text)}
+          />
+        </TextColumn>
+        <TextColumn>
+          <TextField
+            label="Field name"
+            placeholder="Optional"
+            autoCapitalize="words"
+            value={values.fieldName}
+            error={getError('fieldName')}
+            onChangeText={(text) => setValue('fieldName', text)}
+          />
+        </TextColumn>
+      </WrapRow>
       <Grid columnCount={3}>
         {REQUIRED_QUANTITY_NAMES.map((name) => (
           <QuantityField
@@ -123,3 +128,5 @@ export function JobFields({ form, history }: JobFieldsProps): ReactNode {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ nameFields: { alignItems: 'flex-start' } });

@@ -32,6 +32,8 @@ export const SheetRow = memo(function SheetRow({
   const swipeableRef = useRef<SwipeableMethods>(null);
   const title = getSheetTitle(sheet);
   const label = joinParts([title, sheet.fieldName], ', ');
+  const area = formatQuantity(sheet.fieldSizeAc, AREA, options);
+  const badgeCount = sheet.lines.length > MAX_BADGE_COUNT ? MAX_BADGE_COUNT - 1 : MAX_BADGE_COUNT;
   const details = joinParts([sheet.fieldName, formatDate(sheet.updatedAt)]);
 
   // FlashList recycles rows, and a recycled row would stay swiped open.
@@ -59,26 +61,26 @@ export const SheetRow = memo(function SheetRow({
         <View style={styles.row}>
           <Touchable
             aria-label={label}
-            accessibilityHint={details}
+            accessibilityHint={joinParts([area, details])}
             onPress={() => navigation.navigate('SheetEditor', { sheetId: sheet.id })}
             style={styles.summary}
           >
             <Column>
               <SplitRow>
                 <Text variant="title">{title}</Text>
-                <Text variant="amount">{formatQuantity(sheet.fieldSizeAc, AREA, options)}</Text>
+                <Text variant="amount">{area}</Text>
               </SplitRow>
               <Text variant="secondary" color="textMuted">
                 {details}
               </Text>
             </Column>
             <WrapRow gap="xs">
-              {sheet.lines.slice(0, MAX_BADGE_COUNT).map(({ product }, index) => (
+              {sheet.lines.slice(0, badgeCount).map(({ product }, index) => (
                 <FormulationBadge key={index} product={product} />
               ))}
-              {sheet.lines.length > MAX_BADGE_COUNT && (
+              {sheet.lines.length > badgeCount && (
                 <Text variant="label" color="textMuted">
-                  +{sheet.lines.length - MAX_BADGE_COUNT}
+                  +{sheet.lines.length - badgeCount}
                 </Text>
               )}
             </WrapRow>

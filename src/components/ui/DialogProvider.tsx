@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { Button, type ButtonProps } from './Button';
 import { ListCard } from './Card';
@@ -49,17 +50,19 @@ function ConfirmButton(props: ButtonProps): ReactNode {
   return <Button {...props} isDisabled={isDisabled} />;
 }
 
-type QueueUpdate = (queue: DialogProps[]) => DialogProps[];
-
-function createDialogs(updateQueue: (update: QueueUpdate) => void): Dialogs {
+function createDialogs(queue: StoreApi<DialogProps[]>): Dialogs {
   function openDialog<T>(
     text: DialogText,
     renderContent?: (closeDialog: (result: T) => void) => ReactNode,
   ): Promise<T | undefined> {
+    // A double tap requests the same dialog twice; the repeat counts as dismissed.
+    if (queue.getState().some(({ title }) => title === text.title))
+      return Promise.resolve(undefined);
+
     Keyboard.dismiss();
     return new Promise((resolve) => {
       function closeDialog(result?: T): void {
-        updateQueue((queue) => queue.filter((queued) => queued !== dialog));
+        queue.setState((dialogs) => dialogs.filter((other) => other !== dialog), true);
         resolve(result);
       }
       const dialog = {
@@ -67,7 +70,7 @@ function createDialogs(updateQueue: (update: QueueUpdate) => void): Dialogs {
         onDismiss: (): void => (text.isBlocking ? undefined : closeDialog()),
         children: renderContent?.(closeDialog),
       };
-      updateQueue((queue) => [...queue, dialog]);
+      queue.setState((dialogs) => [...dialogs, dialog], true);
     });
   }
 
@@ -113,8 +116,9 @@ const DialogContext = createContext<Dialogs | null>(null);
 
 /** Shows requested dialogs one at a time, in order. */
 export function DialogProvider({ children }: { children: ReactNode }): ReactNode {
-  const [[currentDialog], updateQueue] = useState<DialogProps[]>([]);
-  const [dialogs] = useState(() => createDialogs(updateQueue));
+  const [queue] = useState(() => createStore<DialogProps[]>(() => []));
+  const [dialogs] = useState(() => createDialogs(queue));
+  const [currentDialog] = useStore(queue);
   return (
     <DialogContext value={dialogs}>
       <Column isFlexible collapsable={false} aria-hidden={currentDialog !== undefined}>

@@ -3,13 +3,15 @@ import type { ReactNode } from 'react';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export function FieldError({ message }: { message?: string }): ReactNode {
+  useAnnouncement(message);
   if (message === undefined) return null;
   return (
     <Row gap="xs">
       <Icon name="alert-circle" color="danger" size={16} />
-      <Text role="alert" aria-live="polite" variant="label" color="danger">
+      <Text role="alert" variant="label" color="danger">
         {message}
       </Text>
     </Row>

@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { createThemedStyles, useTheme } from './useTheme';
 import { FONTS, MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../config/theme';
@@ -29,6 +29,7 @@ export function InputBox({
       <TextInput
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
+        selectionColor={Platform.select({ ios: colors.primary })}
         onFocus={() => setIsFocused(true)}
         onBlur={(event) => {
           setIsFocused(false);

@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardToolbar } from './KeyboardToolbar';
@@ -29,6 +29,16 @@ export function FixedScreen({ children, footer }: ScreenProps): ReactNode {
         <View style={[styles.footer, { paddingBottom: bottom + SPACING.md }]}>{footer}</View>
       )}
     </View>
+  );
+}
+
+/** A screen with a search field above a list. Its list and footer stay above the keyboard. */
+export function SearchScreen(props: ScreenProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.screen}>
+      <FixedScreen {...props} />
+    </KeyboardAvoidingView>
   );
 }
 
