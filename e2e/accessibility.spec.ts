@@ -1,10 +1,10 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
+import { MIN_TOUCH_TARGET } from '../src/config/theme';
 import { AppPage } from './support/AppPage';
 import { findClippedText, findSmallTargets, waitForStableLayout } from './support/layout';
 import { TOUR_START_TIME, TOURS } from './tours';
-import { MIN_TOUCH_TARGET } from '../src/config/theme';
 
 async function findSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();

@@ -1,5 +1,5 @@
-import { expect, test } from './support/fixtures';
 import { executeReviewerSql } from '../dev/server/e2eServer';
+import { expect, test } from './support/fixtures';
 
 const REPORT_TEXT = 'These two left flakes on the strainer.';
 

@@ -2,9 +2,9 @@ import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
 
+import { loadBundledCatalog } from '../../src/services/catalog/loadBundledCatalog';
 import { createFakeServerData } from './routeRequest';
 import { BODY_FAULTS, startFakeServer } from './startFakeServer';
-import { loadBundledCatalog } from '../../src/services/catalog/loadBundledCatalog';
 
 const USAGE = `Usage: npx tsx dev/fakeServer/main.ts [options]
   --port NUMBER       Listen on this loopback port (default 8000)

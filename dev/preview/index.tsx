@@ -2,12 +2,12 @@ import './preview.css';
 
 import { registerRootComponent } from 'expo';
 
-import { simulateFontScale } from './simulateFontScale';
 import { App } from '../../src/App';
 import { API_URL } from '../../src/config/environment';
 import { createApiClient } from '../../src/services/api/createApiClient';
 import { createServices } from '../../src/services/createServices';
 import { saveSampleRecords } from '../samples/saveSampleRecords';
+import { simulateFontScale } from './simulateFontScale';
 import { createPreviewDevice } from './standIns/createPreviewDevice';
 import { PreviewDateTimePicker } from './standIns/PreviewDateTimePicker';
 import { PreviewMap } from './standIns/PreviewMap';

@@ -1,10 +1,10 @@
 import { subDays } from 'date-fns/subDays';
 
-import { createSampleLogs, SAMPLE_PROFILE } from './sampleLogs';
-import { CORN_PLAN, LARGEST_PLAN, SOYBEAN_PLAN } from './sampleSheets';
 import type { Services } from '../../src/services/createServices';
 import { listProducts, type Sheet, type SheetPlan } from '../../src/services/sheets/sheetSchema';
 import { createTimestamp } from '../../src/utils/timestamps';
+import { createSampleLogs, SAMPLE_PROFILE } from './sampleLogs';
+import { CORN_PLAN, LARGEST_PLAN, SOYBEAN_PLAN } from './sampleSheets';
 
 /** A long history also has one older sheet for this many logs. */
 const LOGS_PER_OLDER_SHEET = 10;

@@ -1,10 +1,10 @@
-import { loadLaunchState, startBackgroundTasks } from './launch';
-import { finishLog } from './logs/logLifecycle';
-import { updateLog } from './logs/updateLog';
 import { createId } from '../../test/factories/ids';
 import { createLog } from '../../test/factories/logs';
 import { createTestServices, flushPromises, startNewLog } from '../../test/factories/services';
 import { createSheet } from '../../test/factories/sheets';
+import { loadLaunchState, startBackgroundTasks } from './launch';
+import { finishLog } from './logs/logLifecycle';
+import { updateLog } from './logs/updateLog';
 
 async function createHistory(logCount) {
   const services = createTestServices();

@@ -1,5 +1,5 @@
-import { convertAmount, formatAmount, formatCompoundAmount } from './amounts';
 import { METRIC_OPTIONS, US_OPTIONS } from '../../test/factories/formatOptions';
+import { convertAmount, formatAmount, formatCompoundAmount } from './amounts';
 
 test.each([
   ['gal', '128', 'fl oz'],

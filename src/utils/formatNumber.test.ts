@@ -1,5 +1,5 @@
-import { formatNumber, formatPlainNumber } from './formatNumber';
 import { COMMA_OPTIONS, US_OPTIONS } from '../../test/factories/formatOptions';
+import { formatNumber, formatPlainNumber } from './formatNumber';
 
 test.each([
   ['0', '0', '0'],

@@ -1,6 +1,6 @@
+import { COMMA_OPTIONS, US_OPTIONS } from '../../test/factories/formatOptions';
 import { formatPlainNumber } from './formatNumber';
 import { parseDecimalInput } from './parseDecimalInput';
-import { COMMA_OPTIONS, US_OPTIONS } from '../../test/factories/formatOptions';
 
 function readInput(text, options) {
   const result = parseDecimalInput(text, options);

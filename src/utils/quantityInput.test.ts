@@ -1,6 +1,6 @@
+import { METRIC_OPTIONS, US_OPTIONS } from '../../test/factories/formatOptions';
 import { AREA, TEMPERATURE } from './quantities';
 import { createQuantityInput, parseQuantityInput } from './quantityInput';
-import { METRIC_OPTIONS, US_OPTIONS } from '../../test/factories/formatOptions';
 
 const AREA_RANGE = { label: 'Area', quantity: AREA, min: 0.001, max: 1000 };
 const TEMPERATURE_RANGE = { label: 'Temperature', quantity: TEMPERATURE, min: -76, max: 140 };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { getLengthError } from './text';
 import { MAX_NAME_LENGTH } from '../config/limits';
+import { getLengthError } from './text';
 
 export function createTextSchema(maxLength: number): z.ZodString {
   return z

@@ -1,5 +1,5 @@
-import { createLaterTimestamp, createTimestampAtOffset, formatDateTime } from './timestamps';
 import { COMMA_OPTIONS, US_OPTIONS } from '../../test/factories/formatOptions';
+import { createLaterTimestamp, createTimestampAtOffset, formatDateTime } from './timestamps';
 
 const CHICAGO_EVENING = '2026-06-10T20:30:00.000-05:00';
 

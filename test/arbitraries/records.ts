@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
-import { createDecimalTextArbitrary, planArbitrary } from './sheets';
 import { completeStep, createLoadProgress } from '../../src/services/loads/loadProgress';
 import { copySheetToLog } from '../../src/services/logs/createLog';
 import type { Log } from '../../src/services/logs/logSchema';
 import { createLog, createRunningLog, createWeatherSnapshot } from '../factories/logs';
 import { createSheet } from '../factories/sheets';
+import { createDecimalTextArbitrary, planArbitrary } from './sheets';
 
 const idArbitrary = fc.noBias(fc.uuid({ version: 7 }));
 

@@ -1,12 +1,12 @@
+import type { Backup } from '../../src/services/backup/backupSchema';
+import { completeStep, createLoadProgress } from '../../src/services/loads/loadProgress';
+import { EMPTY_PROFILE } from '../../src/services/settings/profileSchema';
 import { createCustomProduct } from './customProducts';
 import { createFeedbackReport } from './feedbackReports';
 import { createId } from './ids';
 import { createLog, createRunningLog } from './logs';
 import { createProduct } from './products';
 import { createSheet } from './sheets';
-import type { Backup } from '../../src/services/backup/backupSchema';
-import { completeStep, createLoadProgress } from '../../src/services/loads/loadProgress';
-import { EMPTY_PROFILE } from '../../src/services/settings/profileSchema';
 
 const CREATED_AT = '2026-06-10T18:00:00.000+00:00';
 

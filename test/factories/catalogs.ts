@@ -1,6 +1,6 @@
-import { createProduct } from './products';
 import type { Catalog } from '../../src/services/catalog/catalogSchema';
 import { loadBundledCatalog } from '../../src/services/catalog/loadBundledCatalog';
+import { createProduct } from './products';
 
 /** Returns a small catalog whose version is the bundled version plus `versionOffset`. */
 export function createCatalog(versionOffset: number, products = [createProduct()]) {

@@ -1,5 +1,5 @@
-import { createId } from './ids';
 import type { FeedbackReport } from '../../src/services/feedback/feedbackSchema';
+import { createId } from './ids';
 
 export function createFeedbackReport(overrides: Partial<FeedbackReport> = {}): FeedbackReport {
   return {

@@ -1,8 +1,8 @@
-import { createId } from './ids';
-import { createLine, createPlan } from './sheets';
 import type { Log, LogDetails, LogLine } from '../../src/services/logs/logSchema';
 import { listLogSummaries } from '../../src/services/logs/logSummaries';
 import type { WeatherSnapshot } from '../../src/services/weather/weatherSchema';
+import { createId } from './ids';
+import { createLine, createPlan } from './sheets';
 
 export function createLogLine(...lineArguments: Parameters<typeof createLine>): LogLine {
   return { ...createLine(...lineArguments), registrationNumber: '524-549' };

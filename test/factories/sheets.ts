@@ -1,11 +1,11 @@
-import { US_OPTIONS } from './formatOptions';
-import { createId } from './ids';
-import { createProduct } from './products';
 import type { RateUnit } from '../../src/config/rateUnits';
 import type { Product } from '../../src/services/catalog/productSchema';
 import { parseSheetForm } from '../../src/services/sheets/parseSheetForm';
 import { createSheetLineInput } from '../../src/services/sheets/sheetFormValues';
 import type { Sheet, SheetLine, SheetPlan } from '../../src/services/sheets/sheetSchema';
+import { US_OPTIONS } from './formatOptions';
+import { createId } from './ids';
+import { createProduct } from './products';
 
 /** The product is dry if `rateUnit` measures mass. */
 export function createLine(

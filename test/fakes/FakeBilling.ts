@@ -1,9 +1,9 @@
-import { ListenerSet } from './ListenerSet';
 import type {
   Billing,
   EntitlementResult,
   PurchaseResult,
 } from '../../src/services/billing/Billing';
+import { ListenerSet } from './ListenerSet';
 
 export class FakeBilling implements Billing {
   /** The result of both `getEntitlement` and `restore`. */

@@ -1,5 +1,5 @@
-import { ListenerSet } from './ListenerSet';
 import type { ConnectivityService } from '../../src/services/device/ConnectivityService';
+import { ListenerSet } from './ListenerSet';
 
 export class FakeConnectivityService implements ConnectivityService {
   private readonly reconnectListeners = new ListenerSet();

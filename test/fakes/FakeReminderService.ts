@@ -1,6 +1,6 @@
-import { ListenerSet } from './ListenerSet';
 import type { Reminder, ReminderService } from '../../src/services/device/ReminderService';
 import type { PermissionStatus } from '../../src/services/device/SystemService';
+import { ListenerSet } from './ListenerSet';
 
 export class FakeReminderService implements ReminderService {
   permissionStatus: PermissionStatus = 'granted';

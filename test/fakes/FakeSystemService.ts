@@ -1,5 +1,5 @@
-import { ListenerSet } from './ListenerSet';
 import type { SystemService } from '../../src/services/device/SystemService';
+import { ListenerSet } from './ListenerSet';
 
 export class FakeSystemService implements SystemService {
   readonly openedUrls: string[] = [];

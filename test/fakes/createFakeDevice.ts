@@ -1,3 +1,4 @@
+import type { Device } from '../../src/services/device/Device';
 import { FakeBilling } from './FakeBilling';
 import { FakeConnectivityService } from './FakeConnectivityService';
 import { FakeFileService } from './FakeFileService';
@@ -7,7 +8,6 @@ import { FakeReminderService } from './FakeReminderService';
 import { FakeSharingService } from './FakeSharingService';
 import { FakeStorage } from './FakeStorage';
 import { FakeSystemService } from './FakeSystemService';
-import type { Device } from '../../src/services/device/Device';
 
 // Shared by all devices in a test file, so records copied between two devices never collide.
 let generatedIdCount = 0;

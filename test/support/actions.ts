@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '../../src/components/navigation/TabBar';
 import { advanceClock, flushUpdates } from './clock';
 import { getButton, getField, type Name } from './queries';
-import { TAB_ROLE } from '../../src/components/navigation/TabBar';
 
 export async function tapControl(role: string, name: Name) {
   const control = screen.getByRole(role, { name });

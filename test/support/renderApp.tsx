@@ -2,8 +2,6 @@ import { render, screen } from '@testing-library/react-native';
 import type { Duration } from 'date-fns';
 import { add } from 'date-fns/add';
 
-import { flushUpdates, TEST_START_TIME } from './clock';
-import { FAKE_NATIVE_COMPONENTS } from './nativeComponents';
 import { App } from '../../src/App';
 import type { NativeComponents } from '../../src/components/native/NativeComponents';
 import type { Product } from '../../src/services/catalog/productSchema';
@@ -16,6 +14,8 @@ import { runWrites } from '../../src/services/storage/runWrites';
 import { loadRecords } from '../factories/services';
 import { createFakeDevice, type FakeDevice } from '../fakes/createFakeDevice';
 import { FakeApiClient } from '../fakes/FakeApiClient';
+import { flushUpdates, TEST_START_TIME } from './clock';
+import { FAKE_NATIVE_COMPONENTS } from './nativeComponents';
 
 // Every test that renders the app runs on a fake clock, and fails on console errors and warnings.
 beforeEach(() => {

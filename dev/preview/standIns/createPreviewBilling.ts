@@ -1,5 +1,5 @@
-import type { PreviewScenario } from './previewScenario';
 import type { Billing, EntitlementResult } from '../../../src/services/billing/Billing';
+import type { PreviewScenario } from './previewScenario';
 
 // Kept in localStorage, apart from the app's records, as a store account would be.
 const PURCHASE_KEY = 'preview:isPurchased';

@@ -1,5 +1,7 @@
 import { v7 as uuidv7 } from 'uuid';
 
+import { createRegionService } from '../../../src/services/device/adapters/createRegionService';
+import type { Device } from '../../../src/services/device/Device';
 import { createPreviewBilling } from './createPreviewBilling';
 import { createPreviewFileService } from './createPreviewFileService';
 import { createPreviewLocationService } from './createPreviewLocationService';
@@ -8,8 +10,6 @@ import { createPreviewSharingService } from './createPreviewSharingService';
 import { createPreviewStorage } from './createPreviewStorage';
 import { createPreviewSystemService } from './createPreviewSystemService';
 import { parsePreviewScenario } from './previewScenario';
-import { createRegionService } from '../../../src/services/device/adapters/createRegionService';
-import type { Device } from '../../../src/services/device/Device';
 
 function subscribeToReconnect(listener: () => void): () => void {
   window.addEventListener('online', listener);

@@ -1,5 +1,5 @@
-import type { PreviewScenario } from './previewScenario';
 import type { FileService } from '../../../src/services/device/FileService';
+import type { PreviewScenario } from './previewScenario';
 
 function pickFile(): Promise<File | null> {
   return new Promise((resolve) => {

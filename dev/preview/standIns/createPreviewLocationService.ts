@@ -1,5 +1,5 @@
-import type { PreviewScenario } from './previewScenario';
 import type { LocationResult, LocationService } from '../../../src/services/device/LocationService';
+import type { PreviewScenario } from './previewScenario';
 
 const SAMPLE_FIX = {
   kind: 'located',

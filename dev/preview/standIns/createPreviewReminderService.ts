@@ -1,5 +1,5 @@
-import type { PreviewScenario } from './previewScenario';
 import type { ReminderService } from '../../../src/services/device/ReminderService';
+import type { PreviewScenario } from './previewScenario';
 
 /** Accepts reminders and never delivers them. */
 export function createPreviewReminderService(

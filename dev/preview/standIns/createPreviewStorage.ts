@@ -1,7 +1,7 @@
 import { del, get, getMany, keys as getKeys, set } from 'idb-keyval';
 
-import type { PreviewScenario } from './previewScenario';
 import type { KeyValueStorage } from '../../../src/services/storage/KeyValueStorage';
+import type { PreviewScenario } from './previewScenario';
 
 /** Uses IndexedDB, since localStorage holds only 5 MB. */
 export function createPreviewStorage(outcome: PreviewScenario['storage']): KeyValueStorage {

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
-import { useServices } from './contexts';
 import { startBackgroundTasks } from '../../services/launch';
 import { useCatalogRefresh } from '../catalog/useCatalog';
+import { useServices } from './contexts';
 
 export function BackgroundTasks(): null {
   const services = useServices();

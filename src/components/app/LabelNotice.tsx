@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
+import { useDialogs } from '../ui/DialogProvider';
 import { useServices } from './contexts';
 import { useWrite } from './useWrite';
-import { useDialogs } from '../ui/DialogProvider';
 
 /** Shows the notice on each launch until it has been accepted. */
 export function LabelNotice(): null {

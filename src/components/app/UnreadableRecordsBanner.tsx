@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { useServices } from './contexts';
 import { formatCount } from '../../utils/text';
 import { Banner } from '../ui/Banner';
+import { useServices } from './contexts';
 
 /** Reports the unreadable records whose key starts with `keyPrefix`. */
 export function UnreadableRecordsBanner({ keyPrefix = '' }: { keyPrefix?: string }): ReactNode {

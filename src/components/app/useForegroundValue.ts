@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { useServices } from './contexts';
 import type { Device } from '../../services/device/Device';
+import { useServices } from './contexts';
 
 /** Reads a system setting on focus and on foreground. `readValue` must be a stable reference. */
 export function useForegroundValue<T>(readValue: (device: Device) => Promise<T>): T | undefined {

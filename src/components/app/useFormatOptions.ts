@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { useServices } from './contexts';
 import type { FormatOptions } from '../../utils/FormatOptions';
+import { useServices } from './contexts';
 
 export function useFormatOptions(): FormatOptions {
   const { settings, regionOptions } = useServices();

@@ -1,8 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { RestorePreview } from './RestorePreview';
-import { useBackupActions } from './useBackupActions';
 import type { Backup } from '../../services/backup/backupSchema';
 import { formatDate } from '../../utils/timestamps';
 import { useServices } from '../app/contexts';
@@ -15,6 +13,8 @@ import { Screen } from '../ui/Screen';
 import { TaskProgress } from '../ui/TaskProgress';
 import { useExclusiveAction } from '../ui/useExclusiveAction';
 import { useProgress } from '../ui/useProgress';
+import { RestorePreview } from './RestorePreview';
+import { useBackupActions } from './useBackupActions';
 
 export function BackupScreen(): ReactNode {
   const lastBackupAt = useStore(useServices().settings.state, (settings) => settings.lastBackupAt);

@@ -2,8 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm, type DefaultValues } from 'react-hook-form';
 
-import { CustomProductFields } from './CustomProductFields';
-import { useCatalog } from './useCatalog';
 import {
   buildCustomProduct,
   customProductFormSchema,
@@ -16,8 +14,7 @@ import {
 import { listIngredients } from '../../services/catalog/ingredients';
 import type { Product } from '../../services/catalog/productSchema';
 import { getDefaultRegistrationNumber } from '../../services/logs/createLog';
-import { isCustomOrder, refreshMix } from '../../services/mix/mixProducts';
-import { sortProductsByMixRank } from '../../services/mix/sortProductsByMixRank';
+import { refreshMix, replaceProduct } from '../../services/mix/mixProducts';
 import { memoizeByReference } from '../../utils/collections';
 import { useServices } from '../app/contexts';
 import { useWrite } from '../app/useWrite';
@@ -29,6 +26,8 @@ import { Button } from '../ui/Button';
 import { useDialogs } from '../ui/DialogProvider';
 import { FormScreen } from '../ui/Screen';
 import { useExclusiveAction } from '../ui/useExclusiveAction';
+import { CustomProductFields } from './CustomProductFields';
+import { useCatalog } from './useCatalog';
 
 const getIngredients = memoizeByReference(listIngredients);
 
@@ -78,14 +77,9 @@ export function CustomProductScreen({
 
     if (isEditing) {
       await updateProducts((products) => refreshMix(products, [product]));
-    } else if (selectedProducts.some((selected) => selected.id === baseProduct?.id)) {
+    } else if (baseProduct && selectedProducts.some((selected) => selected.id === baseProduct.id)) {
       // A corrected copy replaces its original, so that one product is not dosed twice.
-      await updateProducts((products) => {
-        const updatedProducts = products.map((other) =>
-          other.id === baseProduct?.id ? product : other,
-        );
-        return isCustomOrder(products) ? updatedProducts : sortProductsByMixRank(updatedProducts);
-      });
+      await updateProducts((products) => replaceProduct(products, baseProduct.id, product));
     } else {
       await toggleProduct(product, false);
     }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { FormulationBadge } from './FormulationBadge';
 import { isCustomProduct } from '../../services/catalog/customProducts';
 import {
   CATEGORY_LABELS,
@@ -26,6 +25,7 @@ import { ListRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { ValueList } from '../ui/ValueList';
+import { FormulationBadge } from './FormulationBadge';
 
 function describeProduct(product: Product): LabeledValue[] {
   const values = [

@@ -1,11 +1,11 @@
 import { memo, useCallback, useMemo, type ReactNode } from 'react';
 
-import { ProductRow } from './ProductRow';
 import type { Product } from '../../services/catalog/productSchema';
 import { useProductList } from '../mix/useProductList';
 import { useStackNavigation, type ProductListName } from '../navigation/routes';
 import { SectionHeader } from '../ui/Section';
 import { getSectionPosition, VirtualList } from '../ui/VirtualList';
+import { ProductRow } from './ProductRow';
 
 export interface ProductSection {
   title?: string;

@@ -1,8 +1,6 @@
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ProductList } from './ProductList';
-import { useProductSearch, type ProductSearch } from './useProductSearch';
 import { CATEGORY_PLURAL_LABELS } from '../../services/catalog/productLabels';
 import { CATEGORIES } from '../../services/catalog/productSchema';
 import { useServices } from '../app/contexts';
@@ -16,6 +14,8 @@ import { EmptyState, LoadingState } from '../ui/EmptyState';
 import { WrapRow } from '../ui/layout';
 import { SearchScreen, screenStyles } from '../ui/Screen';
 import { SearchField } from '../ui/SearchField';
+import { ProductList } from './ProductList';
+import { useProductSearch, type ProductSearch } from './useProductSearch';
 
 const CATEGORY_FILTERS = [...CATEGORIES, 'custom'] as const;
 const CATEGORY_FILTER_LABELS = { ...CATEGORY_PLURAL_LABELS, custom: 'My products' };

@@ -1,8 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { FormulationBadge } from './FormulationBadge';
-import { formatProductFlags, ProductFlags } from './ProductFlags';
 import { SPACING } from '../../config/theme';
 import { formatProductSummary } from '../../services/catalog/productLabels';
 import type { Product } from '../../services/catalog/productSchema';
@@ -14,6 +12,8 @@ import { Column } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { createThemedStyles } from '../ui/useTheme';
+import { FormulationBadge } from './FormulationBadge';
+import { formatProductFlags, ProductFlags } from './ProductFlags';
 
 interface ProductRowProps extends ListPosition {
   product: Product;

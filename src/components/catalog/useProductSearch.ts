@@ -1,7 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import type { ProductSection } from './ProductList';
-import { useAvailableProducts } from './useCatalog';
 import { isCustomProduct } from '../../services/catalog/customProducts';
 import type { Category, Product } from '../../services/catalog/productSchema';
 import { resolveProducts } from '../../services/catalog/resolveProducts';
@@ -12,6 +10,8 @@ import type { Favorite } from '../../services/favorites/favoriteSchema';
 import { listFavoriteProducts } from '../../services/favorites/listFavoriteProducts';
 import { memoizeByReference } from '../../utils/collections';
 import { useServices } from '../app/contexts';
+import type { ProductSection } from './ProductList';
+import { useAvailableProducts } from './useCatalog';
 
 const getSearchIndex = memoizeByReference((products: readonly Product[]) =>
   createSearchIndex(products),

@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { Controller, useForm, type Control } from 'react-hook-form';
 import { useStore } from 'zustand';
 
-import { FEEDBACK_STATUSES } from './feedbackStatuses';
 import { MAX_FEEDBACK_LENGTH, MIN_FEEDBACK_LENGTH } from '../../config/limits';
 import type { ProductReference } from '../../services/catalog/resolveProducts';
 import { enqueueFeedback } from '../../services/feedback/feedbackQueue';
@@ -26,6 +25,7 @@ import { Field } from '../ui/Field';
 import { FormScreen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { useExclusiveAction } from '../ui/useExclusiveAction';
+import { FEEDBACK_STATUSES } from './feedbackStatuses';
 
 interface ProductChoicesProps {
   control: Control<FeedbackFormValues>;

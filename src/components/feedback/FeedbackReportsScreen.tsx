@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { FEEDBACK_STATUSES } from './feedbackStatuses';
 import { formatDate } from '../../utils/timestamps';
 import { useServices } from '../app/contexts';
 import { CollectionFallback } from '../app/RecordFallback';
@@ -13,6 +12,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { Column, SplitRow } from '../ui/layout';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
+import { FEEDBACK_STATUSES } from './feedbackStatuses';
 
 export function FeedbackReportsScreen({ navigation }: ScreenProps<'FeedbackReports'>): ReactNode {
   const { feedbackReports } = useServices();

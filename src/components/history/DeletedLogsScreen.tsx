@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLogHistory } from './useLogHistory';
 import { DELETED_LOG_RETENTION_DAYS } from '../../config/limits';
 import { SPACING } from '../../config/theme';
 import {
@@ -26,6 +25,7 @@ import { Column, Grid, SplitRow } from '../ui/layout';
 import { FixedScreen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { VirtualList } from '../ui/VirtualList';
+import { useLogHistory } from './useLogHistory';
 
 function DeletedLogCard({ log }: { log: DeletedLog }): ReactNode {
   const services = useServices();

@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { useLogHistory } from './useLogHistory';
 import { MAX_LOGS_PER_PDF } from '../../config/limits';
 import {
   createExportContent,
@@ -32,6 +31,7 @@ import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
 import { TaskProgress } from '../ui/TaskProgress';
 import { useProgress } from '../ui/useProgress';
+import { useLogHistory } from './useLogHistory';
 
 export function ExportLogsScreen({ navigation }: ScreenProps<'ExportLogs'>): ReactNode {
   const { logs, logFilter } = useServices();

@@ -1,8 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { DateRangeField } from './DateRangeField';
-import { useLogHistory } from './useLogHistory';
 import {
   EMPTY_LOG_FILTER,
   filterLogs,
@@ -19,6 +17,8 @@ import { ListCard } from '../ui/Card';
 import { WrapRow } from '../ui/layout';
 import { SwitchRow } from '../ui/ListRow';
 import { FormScreen } from '../ui/Screen';
+import { DateRangeField } from './DateRangeField';
+import { useLogHistory } from './useLogHistory';
 
 interface NameFilterProps {
   criterion: NameCriterion;

@@ -2,8 +2,6 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { memo, useMemo, type ReactNode } from 'react';
 
-import { LogNotices } from './LogNotices';
-import { LogRow } from './LogRow';
 import {
   describeLogFilter,
   EMPTY_LOG_FILTER,
@@ -19,6 +17,8 @@ import { Button } from '../ui/Button';
 import { InlineEmptyState, LoadingState } from '../ui/EmptyState';
 import { SectionHeader } from '../ui/Section';
 import { getSectionPosition, VirtualList } from '../ui/VirtualList';
+import { LogNotices } from './LogNotices';
+import { LogRow } from './LogRow';
 
 interface MonthGroup {
   /** "2026-06" */

@@ -2,8 +2,6 @@ import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { LogList } from './LogList';
-import { useLogHistory } from './useLogHistory';
 import { describeLogFilter, EMPTY_LOG_FILTER } from '../../services/logs/logFilter';
 import { LOG_FORMAT } from '../../services/logs/logSchema';
 import type { LogSummary } from '../../services/logs/logSummaries';
@@ -18,6 +16,8 @@ import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { screenStyles, TabScreen } from '../ui/Screen';
 import { SearchField } from '../ui/SearchField';
+import { LogList } from './LogList';
+import { useLogHistory } from './useLogHistory';
 
 function SearchableLogs(listProps: {
   summaries: readonly LogSummary[];

@@ -2,9 +2,6 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useRef, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 
-import { CurrentStepCard, StepList } from './LoadSteps';
-import { PlanChangeBanner } from './PlanChangeBanner';
-import { useLoadProgress, type Checklist } from './useLoadProgress';
 import {
   calculateMixedAreaAc,
   canUndoStep,
@@ -42,6 +39,9 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Screen, screenStyles } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { DOUBLE_TAP_COOLDOWN_MS, useExclusiveAction } from '../ui/useExclusiveAction';
+import { CurrentStepCard, StepList } from './LoadSteps';
+import { PlanChangeBanner } from './PlanChangeBanner';
+import { useLoadProgress, type Checklist } from './useLoadProgress';
 
 /** Keeps the last completed steps visible above the current one. */
 const SCROLL_MARGIN = 120;

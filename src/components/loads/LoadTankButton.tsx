@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { useLoadProgress } from './useLoadProgress';
 import { formatLoadPosition, hasStarted } from '../../services/loads/loadProgress';
 import { Button, type ButtonProps } from '../ui/Button';
+import { useLoadProgress } from './useLoadProgress';
 
 interface LoadTankButtonProps extends Pick<ButtonProps, 'isDisabled' | 'onPress'> {
   sheetId: string;

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { useLoadProgress } from './useLoadProgress';
 import {
   calculateMixedAreaAc,
   countAllLoads,
   countMixedLoads,
 } from '../../services/loads/loadProgress';
-import type { ProgressOwner } from '../../services/loads/saveLoadProgress';
 import type { Log } from '../../services/logs/logSchema';
 import { AREA, formatQuantity } from '../../utils/quantities';
 import { formatCount, formatInteger, joinParts } from '../../utils/text';
@@ -14,14 +12,12 @@ import { useFormatOptions } from '../app/useFormatOptions';
 import { useStackNavigation } from '../navigation/routes';
 import { ListCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
+import { getProgressSource, useLoadProgress } from './useLoadProgress';
 
 export function LogLoadsCard({ log }: { log: Log }): ReactNode {
   const navigation = useStackNavigation();
   const options = useFormatOptions();
-  const source: ProgressOwner =
-    log.status === 'draft' && log.mixSheetId
-      ? { kind: 'sheet', id: log.mixSheetId }
-      : { kind: 'log', id: log.id };
+  const source = getProgressSource(log);
   const progress = useLoadProgress(source).checklist?.progress;
   if (!progress) return null;
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import type { Checklist } from './useLoadProgress';
 import { haveSameAmounts, replanRemainingLoads } from '../../services/loads/loadProgress';
 import type { LoadProgress } from '../../services/loads/loadProgressSchema';
 import { Banner } from '../ui/Banner';
+import type { Checklist } from './useLoadProgress';
 
 interface PlanChangeBannerProps {
   checklist: Checklist;

@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { StopwatchDigits } from './StopwatchDigits';
-import { useActiveLog } from './useActiveLog';
-import { useTimerToggle } from './useTimerToggle';
 import { RADIUS, SPACING } from '../../config/theme';
 import { getLogTitle } from '../../services/logs/describeLog';
 import type { Log } from '../../services/logs/logSchema';
@@ -14,6 +11,9 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { DOUBLE_TAP_COOLDOWN_MS, useExclusiveAction } from '../ui/useExclusiveAction';
 import { createThemedStyles } from '../ui/useTheme';
+import { StopwatchDigits } from './StopwatchDigits';
+import { useActiveLog } from './useActiveLog';
+import { useTimerToggle } from './useTimerToggle';
 
 function LogBar({ log }: { log: Log }): ReactNode {
   const navigation = useStackNavigation();

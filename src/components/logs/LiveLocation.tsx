@@ -1,7 +1,6 @@
 import { memo, useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { LocationCard } from './LocationCard';
 import type { Device } from '../../services/device/Device';
 import { captureLocation, type LocationStatus } from '../../services/logs/logLocation';
 import type { LocationFix } from '../../services/logs/logSchema';
@@ -10,6 +9,7 @@ import { useForegroundValue } from '../app/useForegroundValue';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
+import { LocationCard } from './LocationCard';
 
 type LocationProblem = Exclude<LocationStatus, 'located' | 'locating'> | 'approximate';
 

@@ -1,10 +1,5 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
 
-import { DeleteLogButton } from './DeleteLogButton';
-import { LiveLocation } from './LiveLocation';
-import { NotesField } from './NotesField';
-import { ReminderBanner } from './ReminderBanner';
-import { StopwatchCard } from './StopwatchCard';
 import { getLogTitle } from '../../services/logs/describeLog';
 import { discardEmptyDraft } from '../../services/logs/logLifecycle';
 import type { Log } from '../../services/logs/logSchema';
@@ -18,6 +13,11 @@ import { RecordDetail } from '../records/RecordDetail';
 import { FormScreen } from '../ui/Screen';
 import { TextButton } from '../ui/TextButton';
 import { WeatherCard } from '../weather/WeatherCard';
+import { DeleteLogButton } from './DeleteLogButton';
+import { LiveLocation } from './LiveLocation';
+import { NotesField } from './NotesField';
+import { ReminderBanner } from './ReminderBanner';
+import { StopwatchCard } from './StopwatchCard';
 
 function UnfinishedLog({ log }: { log: Log }): ReactNode {
   const navigation = useStackNavigation();

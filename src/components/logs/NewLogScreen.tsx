@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { useDraftLogCreation } from './useDraftLogCreation';
 import { createDraftLog, createPastLog } from '../../services/logs/createLog';
 import { getSheetHistory } from '../../services/sheets/sheetHistory';
 import { getSheetTitle, type Sheet } from '../../services/sheets/sheetSchema';
@@ -19,6 +18,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { SearchScreen } from '../ui/Screen';
 import { useExclusiveAction } from '../ui/useExclusiveAction';
+import { useDraftLogCreation } from './useDraftLogCreation';
 
 export function NewLogScreen({ navigation, route }: ScreenProps<'NewLog'>): ReactNode {
   const services = useServices();

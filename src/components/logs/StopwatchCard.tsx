@@ -2,11 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { LogStatusBadge } from './LogStatusBadge';
-import { StopwatchDigits } from './StopwatchDigits';
-import { useActiveLogPrompt } from './useDraftLogCreation';
-import { useTimerToggle } from './useTimerToggle';
-import { finishLog, startLog } from '../../services/logs/logLifecycle';
 import type { Log } from '../../services/logs/logSchema';
 import { getStartTime } from '../../services/logs/logTimes';
 import { getNextReminderTime } from '../../services/logs/reminders';
@@ -14,15 +9,16 @@ import { joinParts } from '../../utils/text';
 import { createTimestamp, formatTime } from '../../utils/timestamps';
 import { useServices } from '../app/contexts';
 import { useFormatOptions } from '../app/useFormatOptions';
-import { useWrite } from '../app/useWrite';
-import { useStackNavigation } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { EmphasisCard } from '../ui/Card';
-import { useDialogs } from '../ui/DialogProvider';
 import { Column, Grid } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { useCurrentTime } from '../ui/useCurrentTime';
 import { DOUBLE_TAP_COOLDOWN_MS, useExclusiveAction } from '../ui/useExclusiveAction';
+import { LogStatusBadge } from './LogStatusBadge';
+import { StopwatchDigits } from './StopwatchDigits';
+import { useLogLifecycle } from './useLogLifecycle';
+import { useTimerToggle } from './useTimerToggle';
 
 function StopwatchCaption({ log }: { log: Log }): ReactNode {
   const options = useFormatOptions();
@@ -41,33 +37,9 @@ function StopwatchCaption({ log }: { log: Log }): ReactNode {
 }
 
 export function StopwatchCard({ log }: { log: Log }): ReactNode {
-  const navigation = useStackNavigation();
-  const services = useServices();
-  const runWrite = useWrite();
-  const ensureNoActiveLog = useActiveLogPrompt();
-  const { confirmAction } = useDialogs();
+  const { startSpraying, finishSpraying } = useLogLifecycle(log);
   const { label, icon, toggleTimer } = useTimerToggle(log);
   const { isRunning: isBusy, runAction } = useExclusiveAction(DOUBLE_TAP_COOLDOWN_MS);
-
-  async function startSpraying(): Promise<void> {
-    if (await ensureNoActiveLog()) await runWrite(() => startLog(services, log.id));
-  }
-
-  async function finishSpraying(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: 'Finish this log?',
-      message:
-        'The timer stops and can’t be restarted. You can still add details and correct the times.',
-      confirmLabel: 'Finish log',
-      dismissLabel: 'Keep going',
-    });
-    // Taken once, so that retrying a failed write does not add time.
-    const finishedAt = createTimestamp();
-    if (!isConfirmed || !(await runWrite(() => finishLog(services, log.id, finishedAt)))) return;
-
-    const finishedLog = services.logs.state.getState().records.get(log.id);
-    if (finishedLog) navigation.navigate('RecordForm', { log: finishedLog, mode: 'finish' });
-  }
 
   return (
     <EmphasisCard>

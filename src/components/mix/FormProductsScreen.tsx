@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { MixingOrder } from './MixingOrder';
-import { ProductCounter } from './ProductCounter';
 import { Header } from '../navigation/Header';
 import type { ScreenProps } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { WrapRow } from '../ui/layout';
 import { Screen } from '../ui/Screen';
+import { MixingOrder } from './MixingOrder';
+import { ProductCounter } from './ProductCounter';
 
 export function FormProductsScreen({ navigation }: ScreenProps<'FormProducts'>): ReactNode {
   const footer = (

@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { MixingOrder } from './MixingOrder';
-import { ProductCounter } from './ProductCounter';
-import { useHazardConfirmation } from './useHazardConfirmation';
-import { useProductList } from './useProductList';
 import { SPACING } from '../../config/theme';
 import { createDraftLine } from '../../services/sheets/sheetFormValues';
 import { useFormatOptions } from '../app/useFormatOptions';
@@ -16,6 +12,10 @@ import { EmptyState } from '../ui/EmptyState';
 import { Column } from '../ui/layout';
 import { screenStyles, TabScreen } from '../ui/Screen';
 import { TextButton } from '../ui/TextButton';
+import { MixingOrder } from './MixingOrder';
+import { ProductCounter } from './ProductCounter';
+import { useHazardConfirmation } from './useHazardConfirmation';
+import { useProductList } from './useProductList';
 
 function MixBuilder(): ReactNode {
   const navigation = useStackNavigation();

@@ -1,9 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { LabelReminder } from './LabelReminder';
-import { PrecautionBanners } from './PrecautionBanners';
-import { useProductList } from './useProductList';
 import { SPACING } from '../../config/theme';
 import { formatProductRole } from '../../services/catalog/productLabels';
 import type { Product } from '../../services/catalog/productSchema';
@@ -24,6 +21,9 @@ import { STEP_NUMBER_SIZE, StepNumber } from '../ui/StepNumber';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { createThemedStyles } from '../ui/useTheme';
+import { LabelReminder } from './LabelReminder';
+import { PrecautionBanners } from './PrecautionBanners';
+import { useProductList } from './useProductList';
 
 function WaterStep({ icon, text }: { icon: IconName; text: string }): ReactNode {
   const styles = useStyles();

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { SEVERITY_TONES } from './PrecautionBanners';
 import { formatProductSummary } from '../../services/catalog/productLabels';
 import { SEVERITY_LABELS } from '../../services/mix/mixLabels';
 import { useServices } from '../app/contexts';
@@ -12,6 +11,7 @@ import { ListRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { SEVERITY_TONES } from './PrecautionBanners';
 
 export function PrecautionDetailScreen({ route }: ScreenProps<'PrecautionDetail'>): ReactNode {
   const { system } = useServices().device;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { useProductList } from './useProductList';
 import { MAX_MIX_PRODUCT_COUNT } from '../../config/limits';
 import type { ProductListName } from '../navigation/routes';
 import { Badge } from '../ui/Badge';
+import { useProductList } from './useProductList';
 
 export function ProductCounter({ listName }: { listName: ProductListName }): ReactNode {
   const { length } = useProductList(listName).products;

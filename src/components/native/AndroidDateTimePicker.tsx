@@ -1,9 +1,9 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactNode } from 'react';
 
+import { SelectButton } from '../ui/SelectButton';
 import { mergePickedValue } from './mergePickedValue';
 import type { DateTimePickerProps } from './NativeComponents';
-import { SelectButton } from '../ui/SelectButton';
 
 export function AndroidDateTimePicker({
   mode,

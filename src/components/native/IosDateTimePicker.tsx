@@ -2,10 +2,10 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { mergePickedValue } from './mergePickedValue';
-import type { DateTimePickerProps } from './NativeComponents';
 import { MIN_TOUCH_TARGET } from '../../config/theme';
 import { useTheme } from '../ui/useTheme';
+import { mergePickedValue } from './mergePickedValue';
+import type { DateTimePickerProps } from './NativeComponents';
 
 export function IosDateTimePicker({
   mode,

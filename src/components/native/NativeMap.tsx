@@ -8,9 +8,9 @@ import MapView, {
   type Region,
 } from 'react-native-maps';
 
+import { useTheme } from '../ui/useTheme';
 import { hasGoogleMapsKey } from './hasGoogleMapsKey';
 import type { LocationMapProps } from './NativeComponents';
-import { useTheme } from '../ui/useTheme';
 
 const METERS_PER_DEGREE_LATITUDE = 111_320;
 const MIN_SPAN_M = 500;

@@ -1,10 +1,10 @@
 import { useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useStackNavigation } from './routes';
 import { SPACING } from '../../config/theme';
 import type { IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+import { useStackNavigation } from './routes';
 
 interface HeaderProps {
   title?: string;

@@ -6,11 +6,11 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
-import type { StackParamList } from './routes';
-import { StackNavigator } from './StackNavigator';
 import type { Theme } from '../../config/theme';
 import { useServices } from '../app/contexts';
 import { useTheme } from '../ui/useTheme';
+import type { StackParamList } from './routes';
+import { StackNavigator } from './StackNavigator';
 
 function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
   const { primary, background, text, border, danger } = colors;

@@ -4,10 +4,6 @@ import {
 } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
-import { HeaderBackButton } from './Header';
-import type { StackParamList } from './routes';
-import { SCREEN_TITLES } from './screenTitles';
-import { TabNavigator } from './TabNavigator';
 import { FONTS } from '../../config/theme';
 import { BackupScreen } from '../backup/BackupScreen';
 import { PurchaseScreen } from '../billing/PurchaseScreen';
@@ -34,6 +30,10 @@ import { SheetEditorScreen } from '../sheets/SheetEditorScreen';
 import { SheetImportScreen } from '../sheets/SheetImportScreen';
 import { DeferredMount } from '../ui/Deferred';
 import { WeatherFormScreen } from '../weather/WeatherFormScreen';
+import { HeaderBackButton } from './Header';
+import type { StackParamList } from './routes';
+import { SCREEN_TITLES } from './screenTitles';
+import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 

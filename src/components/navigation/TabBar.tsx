@@ -2,13 +2,13 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
-import type { TabParamList } from './routes';
 import { RADIUS, SPACING } from '../../config/theme';
 import { ActiveLogBar } from '../logs/ActiveLogBar';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { createThemedStyles } from '../ui/useTheme';
+import type { TabParamList } from './routes';
 
 const TABS: { name: keyof TabParamList; icon: IconName }[] = [
   { name: 'Mix', icon: 'flask-outline' },

@@ -1,14 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
-import type { TabParamList } from './routes';
-import { TabBar } from './TabBar';
 import { FavoritesScreen } from '../favorites/FavoritesScreen';
 import { LogsScreen } from '../history/LogsScreen';
 import { MixScreen } from '../mix/MixScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { SheetsScreen } from '../sheets/SheetsScreen';
 import { DeferredMount } from '../ui/Deferred';
+import type { TabParamList } from './routes';
+import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 

@@ -1,12 +1,12 @@
 import { memo, useMemo, type ReactNode } from 'react';
 
-import type { RecordForm } from './useRecordForm';
 import { TEXT_DETAILS, type TextDetailName } from '../../services/logs/logFields';
 import type { LogDetails } from '../../services/logs/logSchema';
 import { listDistinctDetails } from '../../services/logs/recordSuggestions';
 import { Chip, ChipScroller } from '../ui/Chip';
 import { Column } from '../ui/layout';
 import { TextField } from '../ui/TextField';
+import type { RecordForm } from './useRecordForm';
 
 const MAX_SUGGESTION_COUNT = 4;
 

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import type { RecordForm } from './useRecordForm';
 import { describeIntervalEnds, describeQuantityDetail } from '../../services/logs/describeLog';
 import { QUANTITY_DETAILS } from '../../services/logs/logFields';
 import type { Log, LogDetails } from '../../services/logs/logSchema';
@@ -15,6 +14,7 @@ import { Grid } from '../ui/layout';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { ValueList } from '../ui/ValueList';
+import type { RecordForm } from './useRecordForm';
 
 const INTERVAL_NAMES = ['reentryIntervalHours', 'preharvestIntervalDays'] as const;
 

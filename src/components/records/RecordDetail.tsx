@@ -1,9 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
 
-import { RecordProducts } from './RecordProducts';
-import { RecordSheetLinks, RemainderLink } from './RecordSheetLinks';
-import { RecordSummary } from './RecordSummary';
 import { formatCorrection } from '../../services/logs/corrections';
 import { describeDetails, describeTimes } from '../../services/logs/describeLog';
 import type { Log } from '../../services/logs/logSchema';
@@ -22,6 +19,9 @@ import { FormScreen } from '../ui/Screen';
 import { Section } from '../ui/Section';
 import { ValueList } from '../ui/ValueList';
 import { WeatherSnapshots } from '../weather/WeatherSnapshots';
+import { RecordProducts } from './RecordProducts';
+import { RecordSheetLinks, RemainderLink } from './RecordSheetLinks';
+import { RecordSummary } from './RecordSummary';
 
 interface RecordProps {
   log: Log;

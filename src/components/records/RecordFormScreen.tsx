@@ -1,10 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { DetailTextField } from './DetailTextField';
-import { IntervalFields } from './IntervalFields';
-import { LineTotals, RecordLineFields, RegistrationField } from './RecordLineFields';
-import { SegmentFields } from './SegmentFields';
-import { useRecordForm } from './useRecordForm';
 import { lacksRegistrationNumber } from '../../services/logs/listMissingDetails';
 import {
   QUANTITY_DETAILS,
@@ -31,6 +26,11 @@ import { WrapRow } from '../ui/layout';
 import { FormScreen } from '../ui/Screen';
 import { Section } from '../ui/Section';
 import { useExclusiveAction } from '../ui/useExclusiveAction';
+import { DetailTextField } from './DetailTextField';
+import { IntervalFields } from './IntervalFields';
+import { LineTotals, RecordLineFields, RegistrationField } from './RecordLineFields';
+import { SegmentFields } from './SegmentFields';
+import { useRecordForm } from './useRecordForm';
 
 const SITE_FIELD_NAMES = [
   'fieldName',

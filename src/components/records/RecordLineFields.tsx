@@ -1,7 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
 
-import type { RecordForm } from './useRecordForm';
 import { describeLogLine } from '../../services/logs/describeLog';
 import { createEmptyLineInput, type RecordLineInput } from '../../services/logs/recordForm';
 import { alignLinesWithProducts } from '../../services/sheets/sheetFormValues';
@@ -16,6 +15,7 @@ import { Column } from '../ui/layout';
 import { Section } from '../ui/Section';
 import { TextField } from '../ui/TextField';
 import { ValueList } from '../ui/ValueList';
+import type { RecordForm } from './useRecordForm';
 
 interface LineFieldProps extends Pick<RecordForm, 'setValue' | 'errors'> {
   index: number;

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { ReentryBanner } from './ReentryBanner';
 import { describeQuantityDetail, getLogTitle } from '../../services/logs/describeLog';
 import { listMissingDetails } from '../../services/logs/listMissingDetails';
 import type { Log } from '../../services/logs/logSchema';
@@ -16,6 +15,7 @@ import { Figure } from '../ui/Figure';
 import { Column, Grid } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { useCurrentTime } from '../ui/useCurrentTime';
+import { ReentryBanner } from './ReentryBanner';
 
 export function RecordSummary({ log }: { log: Log }): ReactNode {
   const navigation = useStackNavigation();

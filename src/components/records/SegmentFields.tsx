@@ -1,12 +1,12 @@
 import { Fragment, type ReactNode } from 'react';
 
-import type { RecordForm } from './useRecordForm';
 import type { Log, Segment } from '../../services/logs/logSchema';
 import { createLogTimestamp } from '../../services/logs/logTimes';
 import { getCalendarDate } from '../../utils/timestamps';
 import { useFormatOptions } from '../app/useFormatOptions';
 import { LogTimeField } from '../forms/LogTimeField';
 import { Section } from '../ui/Section';
+import type { RecordForm } from './useRecordForm';
 
 export function SegmentFields({
   log,

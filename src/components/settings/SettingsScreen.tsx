@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
-import { CatalogSection } from './CatalogSection';
-import { PermissionsSection } from './PermissionsSection';
 import type { UnitSystem } from '../../utils/FormatOptions';
 import { joinParts } from '../../utils/text';
 import { formatDate } from '../../utils/timestamps';
@@ -16,6 +14,8 @@ import { ListCard } from '../ui/Card';
 import { ListRow, RadioRow } from '../ui/ListRow';
 import { screenStyles, TabScreen } from '../ui/Screen';
 import { Section } from '../ui/Section';
+import { CatalogSection } from './CatalogSection';
+import { PermissionsSection } from './PermissionsSection';
 
 export function SettingsScreen(): ReactNode {
   const navigation = useStackNavigation();

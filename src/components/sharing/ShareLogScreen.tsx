@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 
-import { createSocialFormat, listDocumentFormats, ShareOptions } from './ShareOptions';
 import { buildLogDocument, buildLogSummary } from '../../services/documents/logDocument';
 import { getStartTime } from '../../services/logs/logTimes';
 import { useFormatOptions } from '../app/useFormatOptions';
 import type { ScreenProps } from '../navigation/routes';
 import { ListCard } from '../ui/Card';
 import { SwitchRow } from '../ui/ListRow';
+import { createSocialFormat, listDocumentFormats, ShareOptions } from './ShareOptions';
 
 export function ShareLogScreen({ route }: ScreenProps<'ShareLog'>): ReactNode {
   const { log } = route.params;

@@ -1,7 +1,5 @@
 import { useState, type ReactNode } from 'react';
 
-import { ShareButtons } from './ShareButtons';
-import { useShare } from './useShare';
 import type { Document } from '../../services/documents/Document';
 import {
   createPdfContent,
@@ -14,6 +12,8 @@ import { ListRow, RadioRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { ShareButtons } from './ShareButtons';
+import { useShare } from './useShare';
 
 export interface ShareFormat {
   title: string;

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { createSocialFormat, listDocumentFormats, ShareOptions } from './ShareOptions';
 import { createSheetFileContent } from '../../services/backup/sheetFile';
 import { buildSheetDocument, buildSheetSummary } from '../../services/documents/sheetDocument';
 import { findCurrentPrecautions } from '../../services/mix/findCurrentPrecautions';
@@ -11,6 +10,7 @@ import { useFormatOptions } from '../app/useFormatOptions';
 import { useRecord } from '../app/useRecords';
 import { useCatalog } from '../catalog/useCatalog';
 import type { ScreenProps } from '../navigation/routes';
+import { createSocialFormat, listDocumentFormats, ShareOptions } from './ShareOptions';
 
 export function ShareSheetScreen({ route }: ScreenProps<'ShareSheet'>): ReactNode {
   const options = useFormatOptions();

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { SheetForm } from './useSheetForm';
 import type { SheetHistory } from '../../services/sheets/sheetHistory';
 import {
   REQUIRED_QUANTITY_NAMES,
@@ -18,6 +17,7 @@ import { Chip, ChipGroup, ChipScroller } from '../ui/Chip';
 import { FieldError } from '../ui/Field';
 import { Column, Grid, TextColumn, WrapRow } from '../ui/layout';
 import { TextField } from '../ui/TextField';
+import type { SheetForm } from './useSheetForm';
 
 const MAX_FIELD_SUGGESTION_COUNT = 12;
 

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { AmountCell } from './AmountCell';
 import type { Job } from '../../services/sheets/calculateSheet';
 import { describeLine } from '../../services/sheets/describeSheet';
 import type { SheetLine } from '../../services/sheets/sheetSchema';
@@ -9,6 +8,7 @@ import { useFormatOptions } from '../app/useFormatOptions';
 import { Icon } from '../ui/Icon';
 import { Grid, Row } from '../ui/layout';
 import { Text } from '../ui/Text';
+import { AmountCell } from './AmountCell';
 
 export function LineAmounts({ line, job }: { line: SheetLine; job: Job }): ReactNode {
   const { amounts, requiredContainersText } = describeLine(line, job, useFormatOptions());

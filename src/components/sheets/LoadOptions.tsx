@@ -2,7 +2,6 @@ import isEqual from 'fast-deep-equal';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { SheetForm } from './useSheetForm';
 import { SPACING } from '../../config/theme';
 import { isUnitCompatible } from '../../services/sheets/rates';
 import type { SheetLineInput } from '../../services/sheets/sheetFormValues';
@@ -15,6 +14,7 @@ import { useDialogs } from '../ui/DialogProvider';
 import { Column } from '../ui/layout';
 import { ListRow, SwitchRow } from '../ui/ListRow';
 import { NumberField } from '../ui/NumberField';
+import type { SheetForm } from './useSheetForm';
 
 interface ContainerSizeFieldProps extends Pick<SheetForm, 'setValue'> {
   index: number;

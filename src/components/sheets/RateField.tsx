@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ProductHeading } from './ProductHeading';
 import type { RateUnit } from '../../config/rateUnits';
 import type { RateInput } from '../../services/sheets/rateInput';
 import { formatRateUnit, listRateUnits } from '../../services/sheets/rates';
@@ -9,6 +8,7 @@ import { useFormatOptions } from '../app/useFormatOptions';
 import { useDialogs } from '../ui/DialogProvider';
 import { FieldError } from '../ui/Field';
 import { NumberInput } from '../ui/NumberField';
+import { ProductHeading } from './ProductHeading';
 
 interface RateFieldProps {
   stepNumber: number;

@@ -1,13 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import { JobFields } from './JobFields';
-import { JobSummary } from './JobSummary';
-import { LoadOptions } from './LoadOptions';
-import { SheetLines } from './SheetLines';
-import { useOpenNewSheet } from './useOpenNewSheet';
-import { useSaveSheet } from './useSaveSheet';
-import { useSheetForm } from './useSheetForm';
 import { duplicateSheet, type SheetDraft } from '../../services/sheets/sheetFormValues';
 import { getSheetHistory } from '../../services/sheets/sheetHistory';
 import { listProducts, type Sheet } from '../../services/sheets/sheetSchema';
@@ -29,6 +22,13 @@ import { IconButton } from '../ui/IconButton';
 import { WrapRow } from '../ui/layout';
 import { FormScreen } from '../ui/Screen';
 import { useExclusiveAction } from '../ui/useExclusiveAction';
+import { JobFields } from './JobFields';
+import { JobSummary } from './JobSummary';
+import { LoadOptions } from './LoadOptions';
+import { SheetLines } from './SheetLines';
+import { useOpenNewSheet } from './useOpenNewSheet';
+import { useSaveSheet } from './useSaveSheet';
+import { useSheetForm } from './useSheetForm';
 
 interface SheetEditorProps {
   sheetId: string;

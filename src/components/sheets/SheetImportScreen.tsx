@@ -1,8 +1,5 @@
 import { useState, type ReactNode } from 'react';
 
-import { JobSummary } from './JobSummary';
-import { LineAmounts } from './LineAmounts';
-import { ProductHeading } from './ProductHeading';
 import { saveImportedSheet } from '../../services/backup/sheetFile';
 import { isCustomProduct } from '../../services/catalog/customProducts';
 import { getOrderTitle } from '../../services/mix/mixLabels';
@@ -27,6 +24,9 @@ import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { useExclusiveAction } from '../ui/useExclusiveAction';
 import { ValueList } from '../ui/ValueList';
+import { JobSummary } from './JobSummary';
+import { LineAmounts } from './LineAmounts';
+import { ProductHeading } from './ProductHeading';
 
 export function SheetImportScreen({ navigation, route }: ScreenProps<'SheetImport'>): ReactNode {
   const { plan } = route.params;

@@ -1,9 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
 
-import { LineAmounts } from './LineAmounts';
-import { RateField } from './RateField';
-import type { SheetForm } from './useSheetForm';
 import { hasRate } from '../../services/sheets/parseSheetForm';
 import { formatRate } from '../../services/sheets/rates';
 import {
@@ -16,6 +13,9 @@ import { useFormatOptions } from '../app/useFormatOptions';
 import { Card } from '../ui/Card';
 import { Chip, ChipGroup } from '../ui/Chip';
 import { DeferredUpdate } from '../ui/Deferred';
+import { LineAmounts } from './LineAmounts';
+import { RateField } from './RateField';
+import type { SheetForm } from './useSheetForm';
 
 interface RateEditorProps extends Pick<SheetForm, 'setValue' | 'markTouched'> {
   index: number;

@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { SheetLineCard } from './SheetLineCard';
-import type { SheetForm } from './useSheetForm';
 import { getOrderTitle } from '../../services/mix/mixLabels';
 import { isCustomOrder } from '../../services/mix/mixProducts';
 import {
@@ -14,6 +12,8 @@ import { listProducts } from '../../services/sheets/sheetSchema';
 import { useFormatOptions } from '../app/useFormatOptions';
 import { useFormProducts } from '../mix/useFormProducts';
 import { Section } from '../ui/Section';
+import { SheetLineCard } from './SheetLineCard';
+import type { SheetForm } from './useSheetForm';
 
 export function SheetLines({
   form,

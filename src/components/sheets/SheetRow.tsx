@@ -2,7 +2,6 @@ import { memo, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { useSheetMenu } from './useSheetMenu';
 import { SPACING } from '../../config/theme';
 import { getSheetTitle, type Sheet } from '../../services/sheets/sheetSchema';
 import { AREA, formatQuantity } from '../../utils/quantities';
@@ -18,6 +17,7 @@ import { Column, SplitRow, WrapRow } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { createThemedStyles } from '../ui/useTheme';
+import { useSheetMenu } from './useSheetMenu';
 
 const MAX_BADGE_COUNT = 5;
 

@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { SheetRow } from './SheetRow';
-import { SheetSearchList } from './SheetSearchList';
 import { parseSheetFile } from '../../services/backup/sheetFile';
 import { importPickedFile } from '../../services/backup/transferFile';
 import { getSheetHistory } from '../../services/sheets/sheetHistory';
@@ -17,6 +15,8 @@ import { useDialogs } from '../ui/DialogProvider';
 import { EmptyState } from '../ui/EmptyState';
 import { TabScreen } from '../ui/Screen';
 import { useExclusiveAction } from '../ui/useExclusiveAction';
+import { SheetRow } from './SheetRow';
+import { SheetSearchList } from './SheetSearchList';
 
 export function SheetsScreen(): ReactNode {
   const navigation = useStackNavigation();

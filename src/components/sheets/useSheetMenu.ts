@@ -1,4 +1,3 @@
-import { useOpenNewSheet } from './useOpenNewSheet';
 import { deleteSheet } from '../../services/sheets/sheetActions';
 import { duplicateSheet } from '../../services/sheets/sheetFormValues';
 import { getSheetTitle, type Sheet } from '../../services/sheets/sheetSchema';
@@ -6,6 +5,7 @@ import { useServices } from '../app/contexts';
 import { useWrite } from '../app/useWrite';
 import { useStackNavigation } from '../navigation/routes';
 import { useDialogs } from '../ui/DialogProvider';
+import { useOpenNewSheet } from './useOpenNewSheet';
 
 interface SheetMenu {
   openMenu(): Promise<void>;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RADIUS, SPACING, type Tone } from '../../config/theme';
 import { Text } from './Text';
 import { useTheme } from './useTheme';
-import { RADIUS, SPACING, type Tone } from '../../config/theme';
 
 export interface BadgeProps {
   label: string;

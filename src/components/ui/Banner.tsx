@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RADIUS, SPACING, type Tone } from '../../config/theme';
 import { getDisclosureIcon, Icon, type IconName } from './Icon';
 import { Column } from './layout';
 import { Text } from './Text';
 import { TextButton, type TextButtonProps } from './TextButton';
 import { Touchable } from './Touchable';
 import { useTheme } from './useTheme';
-import { RADIUS, SPACING, type Tone } from '../../config/theme';
 
 export type BannerTone = Exclude<Tone, 'live'>;
 

@@ -2,11 +2,11 @@ import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { MAIN_BUTTON_HEIGHT, RADIUS, SPACING, type ColorName } from '../../config/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useTheme } from './useTheme';
-import { MAIN_BUTTON_HEIGHT, RADIUS, SPACING, type ColorName } from '../../config/theme';
 
 const VARIANT_COLORS = {
   primary: { foreground: 'onPrimary', background: 'primary' },

@@ -1,8 +1,8 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles } from './useTheme';
 import { RADIUS, SPACING } from '../../config/theme';
+import { createThemedStyles } from './useTheme';
 
 interface CardProps {
   children: ReactNode;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { RADIUS, SPACING } from '../../config/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { createThemedStyles } from './useTheme';
-import { RADIUS, SPACING } from '../../config/theme';
 
 interface ChipProps {
   label: string;

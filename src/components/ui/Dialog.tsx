@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SPACING } from '../../config/theme';
 import { Button } from './Button';
 import { Column } from './layout';
 import { Text } from './Text';
 import { createThemedStyles } from './useTheme';
-import { SPACING } from '../../config/theme';
 
 export interface DialogProps {
   title: string;

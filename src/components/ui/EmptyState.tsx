@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 
+import { RADIUS, SPACING } from '../../config/theme';
 import { Icon, type IconName } from './Icon';
 import { Column } from './layout';
 import { SprayerIllustration } from './SprayerIllustration';
 import { Text } from './Text';
 import { createThemedStyles, useTheme } from './useTheme';
-import { RADIUS, SPACING } from '../../config/theme';
 
 interface EmptyStateProps {
   title: string;

@@ -1,8 +1,8 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactNode } from 'react';
 
-import { useTheme } from './useTheme';
 import type { ColorName } from '../../config/theme';
+import { useTheme } from './useTheme';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 

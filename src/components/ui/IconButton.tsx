@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { ColorName } from '../../config/theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
-import type { ColorName } from '../../config/theme';
 
 interface IconButtonProps extends TouchableProps {
   icon: IconName;

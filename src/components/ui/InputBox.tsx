@@ -1,8 +1,8 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
-import { createThemedStyles, useTheme } from './useTheme';
 import { FONTS, MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../config/theme';
+import { createThemedStyles, useTheme } from './useTheme';
 
 export interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
+import { MAIN_BUTTON_HEIGHT, SPACING } from '../../config/theme';
 import { getDisclosureIcon, Icon, type IconName } from './Icon';
 import { Column, SplitRow } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useTheme } from './useTheme';
-import { MAIN_BUTTON_HEIGHT, SPACING } from '../../config/theme';
 
 interface RowContentProps {
   title: string;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { FONTS, MIN_TOUCH_TARGET, SPACING } from '../../config/theme';
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { InputBox, type InputBoxProps } from './InputBox';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { FONTS, MIN_TOUCH_TARGET, SPACING } from '../../config/theme';
 
 const DIGIT_WIDTH = 11;
 

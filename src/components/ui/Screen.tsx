@@ -3,11 +3,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MIN_TOUCH_TARGET, SPACING } from '../../config/theme';
 import { KeyboardToolbar } from './KeyboardToolbar';
 import { Row, SplitRow } from './layout';
 import { Text } from './Text';
 import { createThemedStyles } from './useTheme';
-import { MIN_TOUCH_TARGET, SPACING } from '../../config/theme';
 
 /** Keeps the focused field, its error and its suggestions above the keyboard's toolbar. */
 const KEYBOARD_OFFSET = 128;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_QUERY_LENGTH } from '../../config/limits';
+import { SPACING } from '../../config/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
-import { MAX_QUERY_LENGTH } from '../../config/limits';
-import { SPACING } from '../../config/theme';
 
 interface SearchFieldProps {
   label: string;

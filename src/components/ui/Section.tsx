@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../config/theme';
 import { Column, SplitRow } from './layout';
 import { Text } from './Text';
 import { TextButton, type TextButtonProps } from './TextButton';
-import { SPACING } from '../../config/theme';
 
 interface SectionHeaderProps {
   title: string;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { RADIUS, SPACING } from '../../config/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { createThemedStyles } from './useTheme';
-import { RADIUS, SPACING } from '../../config/theme';
 
 interface SelectButtonProps {
   text: string;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { useTheme } from './useTheme';
 import { LIGHT_THEME } from '../../config/theme';
+import { useTheme } from './useTheme';
 
 const NOZZLE_POSITIONS = [22, 57, 163, 198];
 

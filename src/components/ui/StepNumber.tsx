@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { RADIUS } from '../../config/theme';
 import { Text } from './Text';
 import { createThemedStyles } from './useTheme';
-import { RADIUS } from '../../config/theme';
 
 export const STEP_NUMBER_SIZE = 30;
 

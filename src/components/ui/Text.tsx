@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { createThemedStyles } from './useTheme';
 import { MAX_FONT_SCALES, TEXT_STYLES, type ColorName, type TextVariant } from '../../config/theme';
+import { createThemedStyles } from './useTheme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

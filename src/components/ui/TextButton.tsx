@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SPACING, type ColorName } from '../../config/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { SPACING, type ColorName } from '../../config/theme';
 
 export interface TextButtonProps {
   label: string;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../config/theme';
+import { MISSING_VALUE_TEXT, type LabeledValue } from '../../utils/labeledValue';
 import { ListCard } from './Card';
 import { SplitRow } from './layout';
 import { Text } from './Text';
-import { SPACING } from '../../config/theme';
-import { MISSING_VALUE_TEXT, type LabeledValue } from '../../utils/labeledValue';
 
 export function ValueList({ items }: { items: readonly LabeledValue[] }): ReactNode {
   return (

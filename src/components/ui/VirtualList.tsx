@@ -1,8 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
 
-import type { ListPosition } from './Card';
 import { SPACING } from '../../config/theme';
+import type { ListPosition } from './Card';
 
 const CONTENT_STYLE = {
   paddingHorizontal: SPACING.lg,

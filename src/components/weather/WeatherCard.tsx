@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { WeatherSnapshots } from './WeatherSnapshots';
 import type { Log } from '../../services/logs/logSchema';
 import { captureWeather, type CaptureOutcome } from '../../services/logs/logWeather';
 import { useServices } from '../app/contexts';
@@ -13,6 +12,7 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Column, Row, WrapRow } from '../ui/layout';
 import { Text } from '../ui/Text';
+import { WeatherSnapshots } from './WeatherSnapshots';
 
 const FAILURES: Partial<Record<CaptureOutcome, Omit<BannerProps, 'tone'>>> = {
   unavailable: {

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { WindDirectionField } from './WindDirectionField';
 import { getStartTime } from '../../services/logs/logTimes';
 import { addWeatherSnapshot } from '../../services/logs/logWeather';
 import { updateLog } from '../../services/logs/updateLog';
@@ -26,6 +25,7 @@ import { IconButton } from '../ui/IconButton';
 import { Grid } from '../ui/layout';
 import { FormScreen } from '../ui/Screen';
 import { useExclusiveAction } from '../ui/useExclusiveAction';
+import { WindDirectionField } from './WindDirectionField';
 
 const SKY_CONDITIONS = ['Clear', 'Partly cloudy', 'Overcast', 'Fog', 'Light rain'];
 

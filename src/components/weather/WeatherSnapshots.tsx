@@ -1,6 +1,5 @@
 import { memo, useState, type ReactNode } from 'react';
 
-import { WindDial } from './WindDial';
 import { appendCorrections } from '../../services/logs/corrections';
 import type { Log } from '../../services/logs/logSchema';
 import { removeWeatherSnapshot } from '../../services/logs/logWeather';
@@ -23,6 +22,7 @@ import { IconButton } from '../ui/IconButton';
 import { Column, Row, TextColumn, WrapRow } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
+import { WindDial } from './WindDial';
 
 function SnapshotView({
   logId,

@@ -3,7 +3,6 @@
  *
  * @jest-environment node
  */
-import { createApiClient } from './createApiClient';
 import { createFakeServerData, FIXED_WEATHER } from '../../../dev/fakeServer/routeRequest';
 import { startFakeServer } from '../../../dev/fakeServer/startFakeServer';
 import { createCatalog } from '../../../test/factories/catalogs';
@@ -13,6 +12,7 @@ import { createFakeDevice } from '../../../test/fakes/createFakeDevice';
 import { getCatalog, refreshCatalog } from '../catalog/refreshCatalog';
 import { createServices } from '../createServices';
 import { enqueueFeedback, flushFeedbackQueue } from '../feedback/feedbackQueue';
+import { createApiClient } from './createApiClient';
 
 const SHORT_TIMEOUT_MS = 300;
 const report = createFeedbackReport();

@@ -6,10 +6,10 @@ import {
 } from 'axios';
 import { z } from 'zod';
 
-import type { components } from './schema.generated';
 import { REQUEST_TIMEOUT_MS } from '../../config/limits';
 import { parseCatalog } from '../catalog/parseCatalog';
 import { forecastSchema } from '../weather/weatherSchema';
+import type { components } from './schema.generated';
 
 type Schemas = components['schemas'];
 

@@ -1,8 +1,5 @@
 import * as fc from 'fast-check';
 
-import { collectBackup, serializeBackup } from './createBackup';
-import { parseBackup } from './parseBackup';
-import { restoreBackup } from './restoreBackup';
 import { assertProperty } from '../../../test/arbitraries/assertProperty';
 import {
   inactiveLogArbitrary,
@@ -24,6 +21,9 @@ import {
 import { enqueueFeedback } from '../feedback/feedbackQueue';
 import { completeStep, createLoadProgress } from '../loads/loadProgress';
 import { saveLoadProgress } from '../loads/saveLoadProgress';
+import { collectBackup, serializeBackup } from './createBackup';
+import { parseBackup } from './parseBackup';
+import { restoreBackup } from './restoreBackup';
 
 async function restoreFiles(files) {
   const services = createTestServices();

@@ -1,12 +1,12 @@
-import type { Backup } from './backupSchema';
-import { loadAllCollections } from './loadAllCollections';
-import { BACKUP_FILE_HEADER } from './transferFile';
 import { MAX_IMPORT_SIZE_BYTES } from '../../config/limits';
 import { mapInBatches, type ProgressListener } from '../../utils/batches';
 import { createTimestamp, getCalendarDate } from '../../utils/timestamps';
 import type { Services } from '../createServices';
 import type { TextFileContent } from '../device/FileService';
 import type { CollectionStore } from '../storage/createCollectionStore';
+import type { Backup } from './backupSchema';
+import { loadAllCollections } from './loadAllCollections';
+import { BACKUP_FILE_HEADER } from './transferFile';
 
 function listRecords<T>({ state }: CollectionStore<T>): T[] {
   return [...state.getState().records.values()];

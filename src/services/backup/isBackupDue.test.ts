@@ -1,5 +1,5 @@
-import { isBackupDue } from './isBackupDue';
 import { createLog, summarizeLogs } from '../../../test/factories/logs';
+import { isBackupDue } from './isBackupDue';
 
 const NOW_MS = Date.parse('2026-07-31T00:00:00Z');
 const createMidnight = (monthAndDay) => monthAndDay && `2026-${monthAndDay}T00:00:00Z`;

@@ -1,12 +1,12 @@
-import { parseBackup } from './parseBackup';
-import { serializeSheetFile } from './sheetFile';
-import { BACKUP_FILE_HEADER } from './transferFile';
 import { createBackup } from '../../../test/factories/backups';
 import { US_OPTIONS } from '../../../test/factories/formatOptions';
 import { createLog, createLogLine } from '../../../test/factories/logs';
 import { createProduct } from '../../../test/factories/products';
 import { createLine, createPlan, createSheet } from '../../../test/factories/sheets';
 import { createLoadProgress } from '../loads/loadProgress';
+import { parseBackup } from './parseBackup';
+import { serializeSheetFile } from './sheetFile';
+import { BACKUP_FILE_HEADER } from './transferFile';
 
 function parseContents(contents) {
   return parseBackup(

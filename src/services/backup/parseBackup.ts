@@ -1,5 +1,9 @@
 import { z } from 'zod';
 
+import { mapInBatches, type ProgressListener } from '../../utils/batches';
+import type { FormatOptions } from '../../utils/FormatOptions';
+import { logSchema } from '../logs/logSchema';
+import { sheetSchema, type Sheet } from '../sheets/sheetSchema';
 import { backupSchema, type Backup } from './backupSchema';
 import {
   BACKUP_FILE_HEADER,
@@ -14,10 +18,6 @@ import {
   findProductError,
   findProgressError,
 } from './validateImports';
-import { mapInBatches, type ProgressListener } from '../../utils/batches';
-import type { FormatOptions } from '../../utils/FormatOptions';
-import { logSchema } from '../logs/logSchema';
-import { sheetSchema, type Sheet } from '../sheets/sheetSchema';
 
 /** Sheets and logs are validated separately, in batches. */
 const shallowBackupSchema = backupSchema.extend({

@@ -1,9 +1,9 @@
 import type { Services } from '../createServices';
-import type { Backup } from './backupSchema';
 import { findActiveLog } from '../logs/activeLog';
 import { isActiveLog, type Log } from '../logs/logSchema';
 import { finishTimer } from '../logs/logTransitions';
 import type { CollectionStore } from '../storage/createCollectionStore';
+import type { Backup } from './backupSchema';
 
 export interface MergePlan<T> {
   /** The records that are absent from the phone or newer than its version. */

@@ -1,7 +1,3 @@
-import { collectBackup } from './createBackup';
-import { parseBackup } from './parseBackup';
-import { restoreBackup } from './restoreBackup';
-import { BACKUP_FILE_HEADER } from './transferFile';
 import { createBackup, createFullBackup } from '../../../test/factories/backups';
 import { US_OPTIONS } from '../../../test/factories/formatOptions';
 import { createId } from '../../../test/factories/ids';
@@ -19,6 +15,10 @@ import { createSheet } from '../../../test/factories/sheets';
 import { DEFAULT_ENTITLEMENT } from '../billing/entitlement';
 import { loadActiveLog } from '../logs/activeLog';
 import { EMPTY_PROFILE } from '../settings/profileSchema';
+import { collectBackup } from './createBackup';
+import { parseBackup } from './parseBackup';
+import { restoreBackup } from './restoreBackup';
+import { BACKUP_FILE_HEADER } from './transferFile';
 
 const EARLIER_TIME = '2026-06-10T15:00:00.000+00:00';
 /** 17:00 UTC: after the default log's `updatedAt`, although it sorts before it as text. */

@@ -1,14 +1,14 @@
 import type { ProgressListener } from '../../utils/batches';
 import type { Services } from '../createServices';
-import type { Backup } from './backupSchema';
-import { loadAllCollections } from './loadAllCollections';
-import { planRestore } from './planRestore';
 import { enqueueFeedback } from '../feedback/feedbackQueue';
 import { isActiveLog } from '../logs/logSchema';
 import { syncReminders } from '../logs/reminders';
 import { isProfileEmpty } from '../settings/profileSchema';
 import type { WriteResult } from '../storage/createRecordStorage';
 import { runWrites } from '../storage/runWrites';
+import type { Backup } from './backupSchema';
+import { loadAllCollections } from './loadAllCollections';
+import { planRestore } from './planRestore';
 
 async function mergeBackup(
   services: Services,

@@ -1,11 +1,3 @@
-import { collectBackup, serializeBackup } from './createBackup';
-import {
-  createSheetFileContent,
-  parseSheetFile,
-  saveImportedSheet,
-  serializeSheetFile,
-} from './sheetFile';
-import { SHEET_FILE_HEADER } from './transferFile';
 import { createBackup } from '../../../test/factories/backups';
 import { createCustomProduct } from '../../../test/factories/customProducts';
 import { COMMA_OPTIONS, US_OPTIONS } from '../../../test/factories/formatOptions';
@@ -14,6 +6,14 @@ import { createTestServices, loadRecords } from '../../../test/factories/service
 import { createLine, createPlan, createSheet } from '../../../test/factories/sheets';
 import { saveCustomProduct } from '../catalog/customProducts';
 import { productSchema } from '../catalog/productSchema';
+import { collectBackup, serializeBackup } from './createBackup';
+import {
+  createSheetFileContent,
+  parseSheetFile,
+  saveImportedSheet,
+  serializeSheetFile,
+} from './sheetFile';
+import { SHEET_FILE_HEADER } from './transferFile';
 
 const customProduct = productSchema.parse(createCustomProduct());
 const createCustomLine = (overrides) => ({

@@ -6,13 +6,6 @@ import { createTimestamp } from '../../utils/timestamps';
 import { isCustomProduct } from '../catalog/customProducts';
 import type { Product } from '../catalog/productSchema';
 import type { Services } from '../createServices';
-import {
-  createDamagedResult,
-  parseTransferFile,
-  SHEET_FILE_HEADER,
-  type ImportResult,
-} from './transferFile';
-import { findPlanError } from './validateImports';
 import type { ShareContent } from '../documents/shareContent';
 import { saveSheet } from '../sheets/sheetActions';
 import {
@@ -23,6 +16,13 @@ import {
 } from '../sheets/sheetSchema';
 import type { WriteResult } from '../storage/createRecordStorage';
 import { runWrites } from '../storage/runWrites';
+import {
+  createDamagedResult,
+  parseTransferFile,
+  SHEET_FILE_HEADER,
+  type ImportResult,
+} from './transferFile';
+import { findPlanError } from './validateImports';
 
 const sheetFileSchema = z.object({ sheet: sheetPlanSchema });
 

@@ -1,10 +1,10 @@
-import { parseBackup } from './parseBackup';
-import { parseSheetFile } from './sheetFile';
-import { BACKUP_FILE_HEADER, importPickedFile, SHEET_FILE_HEADER } from './transferFile';
 import { createFullBackup } from '../../../test/factories/backups';
 import { US_OPTIONS } from '../../../test/factories/formatOptions';
 import { createPlan } from '../../../test/factories/sheets';
 import { createFakeDevice } from '../../../test/fakes/createFakeDevice';
+import { parseBackup } from './parseBackup';
+import { parseSheetFile } from './sheetFile';
+import { BACKUP_FILE_HEADER, importPickedFile, SHEET_FILE_HEADER } from './transferFile';
 
 const FOREIGN_MESSAGE = 'This file wasn’t made by Tankside.';
 

@@ -1,7 +1,6 @@
 /** Runs imported records through the forms' own rules. Each function returns the first error. */
 import { z } from 'zod';
 
-import { describeSchemaError } from './transferFile';
 import type { FormatOptions } from '../../utils/FormatOptions';
 import { getFirstError } from '../../utils/formErrors';
 import { nameSchema } from '../../utils/textSchemas';
@@ -15,6 +14,7 @@ import { createRecordFormValues, parseRecordForm } from '../logs/recordForm';
 import { parseSheetForm } from '../sheets/parseSheetForm';
 import { createSheetFormValues } from '../sheets/sheetFormValues';
 import { listProducts, type SheetPlan } from '../sheets/sheetSchema';
+import { describeSchemaError } from './transferFile';
 
 const customProductCopySchema = customProductSchema.omit({ updatedAt: true });
 /** A log copies the registration number, and cannot be saved with a longer one. */

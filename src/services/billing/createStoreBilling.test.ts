@@ -1,5 +1,5 @@
-import { createStoreBilling, STORE_QUERY_TIMEOUT_MS } from './createStoreBilling';
 import { loadStoreBillingModule } from '../../../modules/store-billing';
+import { createStoreBilling, STORE_QUERY_TIMEOUT_MS } from './createStoreBilling';
 
 jest.mock('../../../modules/store-billing', () => ({ loadStoreBillingModule: jest.fn() }));
 

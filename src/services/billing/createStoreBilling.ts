@@ -1,10 +1,10 @@
-import type { Billing, EntitlementResult, PurchaseResult } from './Billing';
 import {
   loadStoreBillingModule,
   type PurchaseState,
   type StoreBillingModule,
 } from '../../../modules/store-billing';
 import { raceWithTimeout } from '../../utils/raceWithTimeout';
+import type { Billing, EntitlementResult, PurchaseResult } from './Billing';
 
 /** The product id in both App Store Connect and the Play Console. */
 const PRODUCT_ID = 'weather_unlock';

@@ -1,9 +1,9 @@
-import { saveBillingResult, verifyEntitlement } from './entitlement';
 import {
   createDeferred,
   createTestServices,
   relaunchServices,
 } from '../../../test/factories/services';
+import { saveBillingResult, verifyEntitlement } from './entitlement';
 
 const OWNED = { kind: 'owned', purchaseRef: 'purchase-1' };
 

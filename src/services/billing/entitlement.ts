@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { createTimestamp, timestampSchema } from '../../utils/timestamps';
 import type { Services } from '../createServices';
-import type { PurchaseResult } from './Billing';
 import type { WriteResult } from '../storage/createRecordStorage';
 import type { RecordFormat } from '../storage/recordFormat';
+import type { PurchaseResult } from './Billing';
 
 const entitlementSchema = z.object({
   weatherUnlocked: z.boolean(),

@@ -1,8 +1,8 @@
-import { loadBundledCatalog } from './loadBundledCatalog';
-import type { Precaution } from './precautionSchema';
 import { getCatalogProduct } from '../../../test/factories/products';
 import { findPrecautions } from '../mix/findPrecautions';
 import { matchesSelector } from '../mix/matchesSelector';
+import { loadBundledCatalog } from './loadBundledCatalog';
+import type { Precaution } from './precautionSchema';
 
 const { products, precautions } = loadBundledCatalog();
 const AMS = 'N-Pak AMS Liquid';

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { catalogProductSchema, type Catalog } from './catalogSchema';
-import { precautionSchema } from './precautionSchema';
 import { splitIntoBatches } from '../../utils/batches';
 import { timestampSchema } from '../../utils/timestamps';
 import type { RecordStorage } from '../storage/createRecordStorage';
 import type { RecordFormat } from '../storage/recordFormat';
+import { catalogProductSchema, type Catalog } from './catalogSchema';
+import { precautionSchema } from './precautionSchema';
 
 /** About 80 kB a chunk. Android cannot read back a value above 2 MB. */
 const RECORDS_PER_CHUNK = 150;

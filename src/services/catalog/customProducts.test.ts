@@ -1,6 +1,3 @@
-import { deleteCustomProduct, saveCustomProduct } from './customProducts';
-import { loadBundledCatalog } from './loadBundledCatalog';
-import { refreshCatalog } from './refreshCatalog';
 import { createCatalog } from '../../../test/factories/catalogs';
 import { createCustomProduct } from '../../../test/factories/customProducts';
 import { US_OPTIONS } from '../../../test/factories/formatOptions';
@@ -18,6 +15,9 @@ import { renderText } from '../documents/renderText';
 import { buildSheetDocument } from '../documents/sheetDocument';
 import { findCurrentPrecautions } from '../mix/findCurrentPrecautions';
 import { sortProductsByMixRank } from '../mix/sortProductsByMixRank';
+import { deleteCustomProduct, saveCustomProduct } from './customProducts';
+import { loadBundledCatalog } from './loadBundledCatalog';
+import { refreshCatalog } from './refreshCatalog';
 
 const engenia = getCatalogProduct('Engenia');
 const ammoniumSulfate = getCatalogProduct('N-Pak AMS Liquid');

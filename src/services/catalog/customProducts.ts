@@ -5,6 +5,10 @@ import type { RateUnit } from '../../config/rateUnits';
 import { nameSchema } from '../../utils/textSchemas';
 import { createLaterTimestamp, createTimestamp, timestampSchema } from '../../utils/timestamps';
 import type { Services } from '../createServices';
+import { refreshMix, removeProduct } from '../mix/mixProducts';
+import type { WriteResult } from '../storage/createRecordStorage';
+import type { RecordFormat } from '../storage/recordFormat';
+import { runWrites } from '../storage/runWrites';
 import type { Ingredient } from './ingredients';
 import {
   CATEGORIES,
@@ -15,10 +19,6 @@ import {
   type PhysicalForm,
   type Product,
 } from './productSchema';
-import { refreshMix, removeProduct } from '../mix/mixProducts';
-import type { WriteResult } from '../storage/createRecordStorage';
-import type { RecordFormat } from '../storage/recordFormat';
-import { runWrites } from '../storage/runWrites';
 
 export const customProductFormSchema = z.object({
   name: nameSchema.min(1, 'Enter the name on the label.'),

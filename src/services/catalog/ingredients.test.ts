@@ -1,7 +1,7 @@
+import { matchesSelector } from '../mix/matchesSelector';
 import { listIngredients } from './ingredients';
 import { loadBundledCatalog } from './loadBundledCatalog';
 import type { Product } from './productSchema';
-import { matchesSelector } from '../mix/matchesSelector';
 
 const { products, precautions } = loadBundledCatalog();
 const ingredients = listIngredients(products);

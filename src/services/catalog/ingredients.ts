@@ -1,6 +1,6 @@
-import type { Product } from './productSchema';
 import { compareStrings } from '../../utils/compareStrings';
 import { normalizeSearchText } from '../../utils/normalizeSearchText';
+import type { Product } from './productSchema';
 
 export interface Ingredient {
   name: string;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { catalogProductSchema, catalogSchema, type Catalog } from './catalogSchema';
 import { mapInBatches } from '../../utils/batches';
+import { catalogProductSchema, catalogSchema, type Catalog } from './catalogSchema';
 
 const shallowCatalogSchema = catalogSchema.extend({ products: z.array(z.unknown()).min(1) });
 

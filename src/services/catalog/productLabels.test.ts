@@ -1,3 +1,4 @@
+import { createProduct, getCatalogProduct } from '../../../test/factories/products';
 import { loadBundledCatalog } from './loadBundledCatalog';
 import {
   formatMoaGroups,
@@ -7,7 +8,6 @@ import {
   SUBCATEGORIES_BY_CATEGORY,
 } from './productLabels';
 import { CATEGORIES, type Category } from './productSchema';
-import { createProduct, getCatalogProduct } from '../../../test/factories/products';
 
 test.each(CATEGORIES)('SUBCATEGORIES_BY_CATEGORY.%s agrees with the catalog', (category) => {
   const subcategories = loadBundledCatalog()

@@ -1,6 +1,6 @@
-import type { Category, Formulation, Product } from './productSchema';
 import { compareStrings } from '../../utils/compareStrings';
 import { capitalizeText, joinParts } from '../../utils/text';
+import type { Category, Formulation, Product } from './productSchema';
 
 export const CATEGORY_LABELS: Record<Category, string> = {
   herbicide: 'Herbicide',

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { productReferenceSchema, type ProductReference } from './resolveProducts';
 import { removeDuplicates } from '../../utils/collections';
 import type { RecordFormat } from '../storage/recordFormat';
+import { productReferenceSchema, type ProductReference } from './resolveProducts';
 
 const MAX_RECENT_PRODUCT_COUNT = 10;
 

@@ -1,7 +1,3 @@
-import { writeCatalogChunks } from './catalogChunks';
-import { loadBundledCatalog } from './loadBundledCatalog';
-import { parseCatalog } from './parseCatalog';
-import { getCatalog, refreshCatalog } from './refreshCatalog';
 import { createCatalog } from '../../../test/factories/catalogs';
 import { createLog } from '../../../test/factories/logs';
 import { createProduct } from '../../../test/factories/products';
@@ -14,6 +10,10 @@ import {
   relaunchServices,
 } from '../../../test/factories/services';
 import { createSheet } from '../../../test/factories/sheets';
+import { writeCatalogChunks } from './catalogChunks';
+import { loadBundledCatalog } from './loadBundledCatalog';
+import { parseCatalog } from './parseCatalog';
+import { getCatalog, refreshCatalog } from './refreshCatalog';
 
 let services;
 

@@ -2,10 +2,10 @@ import isEqual from 'fast-deep-equal';
 
 import { createTimestamp } from '../../utils/timestamps';
 import type { Services } from '../createServices';
+import { refreshMix } from '../mix/mixProducts';
 import { readCatalogChunks, removeStaleChunks, writeCatalogChunks } from './catalogChunks';
 import type { Catalog } from './catalogSchema';
 import { loadBundledCatalog } from './loadBundledCatalog';
-import { refreshMix } from '../mix/mixProducts';
 
 export type RefreshOutcome = 'updated' | 'current' | 'unavailable' | 'write_failed';
 

@@ -1,3 +1,5 @@
+import type { Billing } from '../billing/Billing';
+import type { KeyValueStorage } from '../storage/KeyValueStorage';
 import type { ConnectivityService } from './ConnectivityService';
 import type { FileService } from './FileService';
 import type { LocationService } from './LocationService';
@@ -5,8 +7,6 @@ import type { RegionService } from './RegionService';
 import type { ReminderService } from './ReminderService';
 import type { SharingService } from './SharingService';
 import type { SystemService } from './SystemService';
-import type { Billing } from '../billing/Billing';
-import type { KeyValueStorage } from '../storage/KeyValueStorage';
 
 /** Everything that the app needs from the phone. The entry point builds it and passes it to `App`. */
 export interface Device {

@@ -1,8 +1,8 @@
-import { createExportContent, planLogExports } from './exportLogs';
 import { US_OPTIONS } from '../../../test/factories/formatOptions';
 import { createId } from '../../../test/factories/ids';
 import { createLog, createLogLine, summarizeLogs } from '../../../test/factories/logs';
 import { EMPTY_LOG_FILTER } from '../logs/logFilter';
+import { createExportContent, planLogExports } from './exportLogs';
 
 function summarizeOverrides(overridesList) {
   return summarizeLogs(

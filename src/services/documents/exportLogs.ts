@@ -1,12 +1,12 @@
-import { renderLogsCsv } from './logsCsv';
-import { renderLogsHtml, type LogExport } from './logsPdf';
-import type { ShareContent } from './shareContent';
 import { MAX_LOGS_PER_PDF } from '../../config/limits';
 import { splitIntoBatches, type ProgressListener } from '../../utils/batches';
 import type { FormatOptions } from '../../utils/FormatOptions';
 import { formatCount, joinParts } from '../../utils/text';
 import { describeLogFilter, filterLogs, formatDateRange, type LogFilter } from '../logs/logFilter';
 import type { LogSummary } from '../logs/logSummaries';
+import { renderLogsCsv } from './logsCsv';
+import { renderLogsHtml, type LogExport } from './logsPdf';
+import type { ShareContent } from './shareContent';
 
 export type ExportFormat = 'pdf' | 'csv';
 

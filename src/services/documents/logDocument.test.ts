@@ -1,10 +1,10 @@
-import { buildLogDocument, buildLogSummary } from './logDocument';
-import { renderArticle } from './renderHtml';
-import { renderText } from './renderText';
 import { US_OPTIONS } from '../../../test/factories/formatOptions';
 import { createLog, createLogLine, createWeatherSnapshot } from '../../../test/factories/logs';
 import { TEST_FORECAST } from '../../../test/fakes/FakeApiClient';
 import { appendCorrections } from '../logs/corrections';
+import { buildLogDocument, buildLogSummary } from './logDocument';
+import { renderArticle } from './renderHtml';
+import { renderText } from './renderText';
 
 const SUMMARY = 'Sprayed 100 ac of soybeans in 2 h on Jun 10, 2026. Wind: 6 mph from SW.';
 

@@ -1,4 +1,3 @@
-import type { Document, DocumentSection } from './Document';
 import { formatDuration } from '../../utils/formatDuration';
 import type { FormatOptions } from '../../utils/FormatOptions';
 import { MISSING_VALUE_TEXT } from '../../utils/labeledValue';
@@ -17,6 +16,7 @@ import {
   formatWeatherSource,
   formatWind,
 } from '../weather/describeWeather';
+import type { Document, DocumentSection } from './Document';
 
 function formatLocation(locationFix: LocationFix, options: FormatOptions): string {
   const accuracy = joinParts(

@@ -1,10 +1,10 @@
 import { parse } from 'papaparse';
 
-import { renderLogsCsv } from './logsCsv';
 import { COMMA_OPTIONS, US_OPTIONS } from '../../../test/factories/formatOptions';
 import { createLog, createLogLine, createWeatherSnapshot } from '../../../test/factories/logs';
 import { TEST_FORECAST } from '../../../test/fakes/FakeApiClient';
 import { TEXT_DETAIL_NAMES } from '../logs/logFields';
+import { renderLogsCsv } from './logsCsv';
 
 async function renderRows(logs, options = US_OPTIONS) {
   return parse(await renderLogsCsv(logs, options), { header: true, skipEmptyLines: true }).data;

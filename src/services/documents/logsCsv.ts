@@ -1,6 +1,5 @@
 import { unparse } from 'papaparse';
 
-import { formatNumberCell, formatTextCell } from './csvCells';
 import { convertAmount } from '../../utils/amounts';
 import { mapInBatches, type ProgressListener } from '../../utils/batches';
 import type { DecimalValue } from '../../utils/decimal';
@@ -36,6 +35,7 @@ import {
   formatWindDirection,
 } from '../weather/describeWeather';
 import { WEATHER_RANGES } from '../weather/weatherSchema';
+import { formatNumberCell, formatTextCell } from './csvCells';
 
 type Cell = readonly [heading: string, text: string];
 

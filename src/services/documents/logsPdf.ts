@@ -1,6 +1,3 @@
-import type { Document, TableCell } from './Document';
-import { buildLogDocument } from './logDocument';
-import { renderArticle, renderHtmlPage } from './renderHtml';
 import {
   convertAmount,
   formatCompoundAmount,
@@ -20,6 +17,9 @@ import { formatDateRange, type DateRange } from '../logs/logFilter';
 import type { LogLine } from '../logs/logSchema';
 import { sumAreaAc, type LogSummary } from '../logs/logSummaries';
 import { calculateLineTotal } from '../logs/logTotals';
+import type { Document, TableCell } from './Document';
+import { buildLogDocument } from './logDocument';
+import { renderArticle, renderHtmlPage } from './renderHtml';
 
 /** The logs of one exported file, oldest first. */
 export interface LogExport {

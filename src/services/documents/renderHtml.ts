@@ -1,5 +1,6 @@
 import escapeHtml from 'escape-html';
 
+import { MISSING_VALUE_TEXT, type LabeledValue } from '../../utils/labeledValue';
 import {
   hasContent,
   listCellDetails,
@@ -9,7 +10,9 @@ import {
   type TableCell,
 } from './Document';
 import { DOCUMENT_CSS } from './documentStyles';
-import { MISSING_VALUE_TEXT, type LabeledValue } from '../../utils/labeledValue';
+
+/** A longer value takes two of the four columns. */
+const MAX_NARROW_VALUE_LENGTH = 26;
 
 function renderTextElement(tagName: string, text: string, className?: string): string {
   const classAttribute = className ? ` class="${className}"` : '';
@@ -21,7 +24,9 @@ function renderValue({ label, value }: LabeledValue): string {
     value === null
       ? renderTextElement('dd', MISSING_VALUE_TEXT, 'missing')
       : renderTextElement('dd', value);
-  return `<div>${renderTextElement('dt', label)}${definition}</div>`;
+  const openingTag =
+    (value?.length ?? 0) > MAX_NARROW_VALUE_LENGTH ? '<div class="wide">' : '<div>';
+  return `${openingTag}${renderTextElement('dt', label)}${definition}</div>`;
 }
 
 function renderCell(cell: TableCell): string {

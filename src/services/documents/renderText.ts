@@ -1,3 +1,5 @@
+import { MISSING_VALUE_TEXT } from '../../utils/labeledValue';
+import { joinParts } from '../../utils/text';
 import {
   hasContent,
   listCellDetails,
@@ -5,8 +7,6 @@ import {
   type DocumentSection,
   type TableCell,
 } from './Document';
-import { MISSING_VALUE_TEXT } from '../../utils/labeledValue';
-import { joinParts } from '../../utils/text';
 
 function renderCell(cell: TableCell): string {
   const details = listCellDetails(cell);

@@ -1,5 +1,5 @@
-import { shareContent } from './shareContent';
 import { createFakeDevice } from '../../../test/fakes/createFakeDevice';
+import { shareContent } from './shareContent';
 
 const message = { subject: 'Mix sheet: Soybean post', body: 'The PDF is attached.' };
 const pdfContent = { message, file: { name: 'Sheet.pdf', html: '<p>Sheet</p>' } };

@@ -1,11 +1,11 @@
-import type { Document } from './Document';
-import { renderArticle, renderHtmlPage } from './renderHtml';
-import { renderText } from './renderText';
 import { createFileName } from '../../utils/createFileName';
 import { getCalendarDate } from '../../utils/timestamps';
 import type { Device } from '../device/Device';
 import type { PdfContent, TextFileContent } from '../device/FileService';
 import type { TextMessage } from '../device/SharingService';
+import type { Document } from './Document';
+import { renderArticle, renderHtmlPage } from './renderHtml';
+import { renderText } from './renderText';
 
 export type ShareDestination = 'email' | 'system_sheet';
 export type ShareOutcome = 'presented' | 'file_failed' | 'failed';

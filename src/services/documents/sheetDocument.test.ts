@@ -1,11 +1,11 @@
-import { renderText } from './renderText';
-import { createPdfContent } from './shareContent';
-import { buildSheetDocument, buildSheetSummary } from './sheetDocument';
 import { US_OPTIONS } from '../../../test/factories/formatOptions';
 import { getCatalogProduct } from '../../../test/factories/products';
 import { createLine, createSheet } from '../../../test/factories/sheets';
 import { loadBundledCatalog } from '../catalog/loadBundledCatalog';
 import { findCurrentPrecautions } from '../mix/findCurrentPrecautions';
+import { renderText } from './renderText';
+import { createPdfContent } from './shareContent';
+import { buildSheetDocument, buildSheetSummary } from './sheetDocument';
 
 function renderSheetText(overrides, matches = []) {
   return renderText(buildSheetDocument(createSheet(overrides), matches, US_OPTIONS));

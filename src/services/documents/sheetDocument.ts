@@ -1,4 +1,3 @@
-import type { Document, DocumentSection, TableCell } from './Document';
 import type { FormatOptions } from '../../utils/FormatOptions';
 import { AREA, formatQuantity, VOLUME } from '../../utils/quantities';
 import { formatCount, formatInteger, joinParts } from '../../utils/text';
@@ -23,6 +22,7 @@ import {
 } from '../sheets/describeSheet';
 import { formatRate } from '../sheets/rates';
 import { getSheetTitle, listProducts, type Sheet, type SheetLine } from '../sheets/sheetSchema';
+import type { Document, DocumentSection, TableCell } from './Document';
 
 const LOAD_INSTRUCTIONS = `${WATER_STEP_TEXT}. Add the products in the order below. ${TOP_UP_STEP_TEXT}.`;
 

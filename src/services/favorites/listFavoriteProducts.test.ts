@@ -1,5 +1,5 @@
-import { listFavoriteProducts } from './listFavoriteProducts';
 import { createProduct } from '../../../test/factories/products';
+import { listFavoriteProducts } from './listFavoriteProducts';
 
 test('favorites are listed in name order, without those that left the catalog', () => {
   const [zidua, atrazine, removedProduct] = ['Zidua', 'atrazine', 'Removed'].map((name) =>

@@ -1,7 +1,7 @@
-import type { Favorite } from './favoriteSchema';
 import { compareStrings } from '../../utils/compareStrings';
 import type { Product } from '../catalog/productSchema';
 import { resolveProducts } from '../catalog/resolveProducts';
+import type { Favorite } from './favoriteSchema';
 
 /** In name order. A favorite that has left the catalog is omitted. */
 export function listFavoriteProducts(

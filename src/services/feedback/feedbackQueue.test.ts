@@ -1,5 +1,3 @@
-import { enqueueFeedback, flushFeedbackQueue } from './feedbackQueue';
-import { feedbackFormSchema } from './feedbackSchema';
 import { createFeedbackReport } from '../../../test/factories/feedbackReports';
 import { createId } from '../../../test/factories/ids';
 import {
@@ -8,6 +6,8 @@ import {
   loadRecords,
   relaunchServices,
 } from '../../../test/factories/services';
+import { enqueueFeedback, flushFeedbackQueue } from './feedbackQueue';
+import { feedbackFormSchema } from './feedbackSchema';
 
 const report = createFeedbackReport();
 

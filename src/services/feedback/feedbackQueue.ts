@@ -1,7 +1,7 @@
 import type { Services } from '../createServices';
-import type { FeedbackReport } from './feedbackSchema';
 import type { WriteResult } from '../storage/createRecordStorage';
 import { runWrites } from '../storage/runWrites';
+import type { FeedbackReport } from './feedbackSchema';
 
 /** Writes the queue entry first: a flush drops an entry that has no report. */
 export function enqueueFeedback(services: Services, report: FeedbackReport): Promise<WriteResult> {

@@ -1,5 +1,3 @@
-import { enqueueFeedback } from './feedbackQueue';
-import { startFeedbackSync } from './startFeedbackSync';
 import { createFeedbackReport } from '../../../test/factories/feedbackReports';
 import {
   createTestServices,
@@ -7,6 +5,8 @@ import {
   getRecord,
   relaunchServices,
 } from '../../../test/factories/services';
+import { enqueueFeedback } from './feedbackQueue';
+import { startFeedbackSync } from './startFeedbackSync';
 
 const MINUTE_MS = 60_000;
 const report = createFeedbackReport();

@@ -1,10 +1,10 @@
-import type { LoadStep } from './listLoadSteps';
 import { formatAmount } from '../../utils/amounts';
 import type { FormatOptions } from '../../utils/FormatOptions';
 import { formatQuantity, VOLUME } from '../../utils/quantities';
 import { TOP_UP_STEP_TEXT } from '../mix/mixLabels';
 import { describeAmount } from '../sheets/describeSheet';
 import { formatRate } from '../sheets/rates';
+import type { LoadStep } from './listLoadSteps';
 
 export interface LoadStepDescription {
   title: string;

@@ -1,13 +1,13 @@
 import * as fc from 'fast-check';
 
-import { describeLoadStep } from './describeLoadStep';
-import { listLoadSteps } from './listLoadSteps';
-import { createLoadProgress, listCurrentSteps } from './loadProgress';
 import { assertProperty } from '../../../test/arbitraries/assertProperty';
 import { planArbitrary } from '../../../test/arbitraries/sheets';
 import { METRIC_OPTIONS, US_OPTIONS } from '../../../test/factories/formatOptions';
 import { createLine, createPlan, parseTypedSheet } from '../../../test/factories/sheets';
 import { calculateJob } from '../sheets/calculateSheet';
+import { describeLoadStep } from './describeLoadStep';
+import { listLoadSteps } from './listLoadSteps';
+import { createLoadProgress, listCurrentSteps } from './loadProgress';
 
 function describeFirstLoad(plan, options = US_OPTIONS) {
   return listCurrentSteps(createLoadProgress(plan)).map((step) => describeLoadStep(step, options));

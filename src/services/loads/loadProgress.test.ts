@@ -1,3 +1,5 @@
+import { US_OPTIONS } from '../../../test/factories/formatOptions';
+import { createLine, createPlan } from '../../../test/factories/sheets';
 import { describeLoadStep } from './describeLoadStep';
 import {
   calculateMixedAreaAc,
@@ -12,8 +14,6 @@ import {
   replanRemainingLoads,
   undoStep,
 } from './loadProgress';
-import { US_OPTIONS } from '../../../test/factories/formatOptions';
-import { createLine, createPlan } from '../../../test/factories/sheets';
 
 /** A load of the default plan has three steps: water, one product and the top-up. */
 const STEPS_PER_LOAD = 3;

@@ -1,9 +1,11 @@
-import { listLoadSteps, type LoadStep } from './listLoadSteps';
-import type { LoadProgress } from './loadProgressSchema';
+import isEqual from 'fast-deep-equal';
+
 import { ExactDecimal, roundResidue, type Decimal } from '../../utils/decimal';
 import { formatInteger } from '../../utils/text';
 import { calculateJob, type Job } from '../sheets/calculateSheet';
 import { extractPlan, type SheetPlan } from '../sheets/sheetSchema';
+import { listLoadSteps, type LoadStep } from './listLoadSteps';
+import type { LoadProgress } from './loadProgressSchema';
 
 export function createLoadProgress(plan: SheetPlan): LoadProgress {
   return {
@@ -103,21 +105,28 @@ export function replanRemainingLoads(progress: LoadProgress, plan: SheetPlan): L
   };
 }
 
-function serializeAmountInputs(plan: SheetPlan): string {
-  const { fieldSizeAc, sprayVolumeGpa, tankSizeGal, residualVolumeGal, shouldEqualizeLoads } = plan;
-  const lines = plan.lines.map(({ product, rate, rateUnit }) => [product.id, rate, rateUnit]);
-  return JSON.stringify([
-    fieldSizeAc,
-    sprayVolumeGpa,
-    tankSizeGal,
-    residualVolumeGal,
-    shouldEqualizeLoads,
-    lines,
-  ]);
+const LOAD_SIZE_FIELDS = [
+  'fieldSizeAc',
+  'tankSizeGal',
+  'residualVolumeGal',
+  'shouldEqualizeLoads',
+] as const;
+
+function listRates({ lines }: SheetPlan): string[][] {
+  return lines.map(({ product, rate, rateUnit }) => [product.id, rate, rateUnit]);
+}
+
+/** True if both plans make the same spray, whatever the size of their loads. */
+export function haveSameMix(first: SheetPlan, second: SheetPlan): boolean {
+  return (
+    first.sprayVolumeGpa === second.sprayVolumeGpa && isEqual(listRates(first), listRates(second))
+  );
 }
 
 export function haveSameAmounts(first: SheetPlan, second: SheetPlan): boolean {
-  return serializeAmountInputs(first) === serializeAmountInputs(second);
+  return (
+    haveSameMix(first, second) && LOAD_SIZE_FIELDS.every((name) => first[name] === second[name])
+  );
 }
 
 /** Follows `latestPlan` unless that would change an amount after loading has started. */

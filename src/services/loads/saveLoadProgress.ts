@@ -1,9 +1,9 @@
 import { createTimestamp } from '../../utils/timestamps';
 import type { Services } from '../createServices';
-import type { LoadProgress } from './loadProgressSchema';
 import { isActiveLog } from '../logs/logSchema';
 import { updateLog } from '../logs/updateLog';
 import type { UpdateResult } from '../storage/createCollectionStore';
+import type { LoadProgress } from './loadProgressSchema';
 
 /** The sheet owns the progress until a log starts from it; then the log does. */
 export interface ProgressOwner {

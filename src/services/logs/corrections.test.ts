@@ -1,6 +1,6 @@
-import { appendCorrections, formatCorrection } from './corrections';
 import { US_OPTIONS } from '../../../test/factories/formatOptions';
 import { createLog, createLogLine, createRunningLog } from '../../../test/factories/logs';
+import { appendCorrections, formatCorrection } from './corrections';
 
 const log = createLog();
 

@@ -1,3 +1,9 @@
+import type { FormatOptions } from '../../utils/FormatOptions';
+import type { LabeledValue } from '../../utils/labeledValue';
+import { MAX_INPUT_DECIMAL_PLACES } from '../../utils/quantityInput';
+import { joinParts } from '../../utils/text';
+import { createTimestamp, formatTime } from '../../utils/timestamps';
+import { formatConditions, formatWind } from '../weather/describeWeather';
 import {
   describeLogLine,
   describeQuantityDetail,
@@ -6,12 +12,6 @@ import {
 } from './describeLog';
 import { QUANTITY_DETAIL_NAMES, TEXT_DETAIL_NAMES } from './logFields';
 import type { Correction, Log } from './logSchema';
-import type { FormatOptions } from '../../utils/FormatOptions';
-import type { LabeledValue } from '../../utils/labeledValue';
-import { MAX_INPUT_DECIMAL_PLACES } from '../../utils/quantityInput';
-import { joinParts } from '../../utils/text';
-import { createTimestamp, formatTime } from '../../utils/timestamps';
-import { formatConditions, formatWind } from '../weather/describeWeather';
 
 /** Every correctable value, under a key that is stable across edits. */
 function listCorrectableValues(log: Log, options: FormatOptions): Map<string, LabeledValue> {

@@ -1,12 +1,12 @@
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { subHours } from 'date-fns/subHours';
 
-import type { Log, LogDetails } from './logSchema';
 import { createTimestamp } from '../../utils/timestamps';
 import type { Product } from '../catalog/productSchema';
 import { EMPTY_PROFILE, type Profile } from '../settings/profileSchema';
 import { hasRate } from '../sheets/parseSheetForm';
 import { extractPlan, type Sheet, type SheetPlan } from '../sheets/sheetSchema';
+import type { Log, LogDetails } from './logSchema';
 
 const EMPTY_DETAILS: LogDetails = {
   ...EMPTY_PROFILE,

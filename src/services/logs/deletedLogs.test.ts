@@ -1,3 +1,10 @@
+import { createLog, summarizeLogs } from '../../../test/factories/logs';
+import {
+  createTestServices,
+  getRecord,
+  loadRecords,
+  startNewLog,
+} from '../../../test/factories/services';
 import {
   countRetentionDaysLeft,
   deleteLog,
@@ -6,13 +13,6 @@ import {
   restoreDeletedLog,
 } from './deletedLogs';
 import { isActiveLog } from './logSchema';
-import { createLog, summarizeLogs } from '../../../test/factories/logs';
-import {
-  createTestServices,
-  getRecord,
-  loadRecords,
-  startNewLog,
-} from '../../../test/factories/services';
 
 const log = createLog();
 

@@ -3,11 +3,11 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { DELETED_LOG_RETENTION_DAYS } from '../../config/limits';
 import { createLaterTimestamp } from '../../utils/timestamps';
 import type { Services } from '../createServices';
+import type { UpdateResult } from '../storage/createCollectionStore';
 import type { Log } from './logSchema';
 import { finishTimer } from './logTransitions';
 import { syncReminders } from './reminders';
 import { updateLog } from './updateLog';
-import type { UpdateResult } from '../storage/createCollectionStore';
 
 export type DeletedLog = Log & { deletedAt: string };
 

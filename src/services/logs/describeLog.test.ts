@@ -1,3 +1,5 @@
+import { COMMA_OPTIONS, US_OPTIONS } from '../../../test/factories/formatOptions';
+import { createLog, createLogLine } from '../../../test/factories/logs';
 import {
   describeIntervalEnds,
   describeLogLine,
@@ -5,8 +7,6 @@ import {
   describeTimes,
 } from './describeLog';
 import { convertWallClockToLogTime } from './logTimes';
-import { COMMA_OPTIONS, US_OPTIONS } from '../../../test/factories/formatOptions';
-import { createLog, createLogLine } from '../../../test/factories/logs';
 
 const indexByLabel = (values) =>
   Object.fromEntries(values.map(({ label, value }) => [label, value]));

@@ -1,4 +1,13 @@
 /** The wording of a log, shared by its screens, its documents and its corrections. */
+import { formatDuration } from '../../utils/formatDuration';
+import type { FormatOptions } from '../../utils/FormatOptions';
+import type { LabeledValue } from '../../utils/labeledValue';
+import { formatQuantity } from '../../utils/quantities';
+import { formatDateTime, formatTime, getCalendarDate, getUtcOffset } from '../../utils/timestamps';
+import { PROFILE_FIELD_NAMES } from '../settings/profileSchema';
+import { describeAmount, type AmountDescription } from '../sheets/describeSheet';
+import { formatRate } from '../sheets/rates';
+import { getSheetTitle } from '../sheets/sheetSchema';
 import {
   QUANTITY_DETAILS,
   TEXT_DETAILS,
@@ -15,15 +24,6 @@ import {
   getStartTime,
 } from './logTimes';
 import { calculateLineTotal } from './logTotals';
-import { formatDuration } from '../../utils/formatDuration';
-import type { FormatOptions } from '../../utils/FormatOptions';
-import type { LabeledValue } from '../../utils/labeledValue';
-import { formatQuantity } from '../../utils/quantities';
-import { formatDateTime, formatTime, getCalendarDate, getUtcOffset } from '../../utils/timestamps';
-import { PROFILE_FIELD_NAMES } from '../settings/profileSchema';
-import { describeAmount, type AmountDescription } from '../sheets/describeSheet';
-import { formatRate } from '../sheets/rates';
-import { getSheetTitle } from '../sheets/sheetSchema';
 
 export interface ValueGroup {
   title: string;

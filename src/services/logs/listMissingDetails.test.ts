@@ -1,7 +1,7 @@
-import { createDraftLog } from './createLog';
-import { listMissingDetails } from './listMissingDetails';
 import { createId } from '../../../test/factories/ids';
 import { createLog, createLogLine } from '../../../test/factories/logs';
+import { createDraftLog } from './createLog';
+import { listMissingDetails } from './listMissingDetails';
 
 const createUnregisteredLine = (category) => ({
   ...createLogLine('1', 'pt_ac', { category }),

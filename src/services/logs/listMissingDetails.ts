@@ -1,3 +1,4 @@
+import { isPesticide } from '../catalog/productSchema';
 import {
   QUANTITY_DETAIL_NAMES,
   QUANTITY_DETAILS,
@@ -5,7 +6,6 @@ import {
   TEXT_DETAILS,
 } from './logFields';
 import type { Log, LogLine } from './logSchema';
-import { isPesticide } from '../catalog/productSchema';
 
 /** Adjuvants and fertilizers have no federal registration number. */
 export function lacksRegistrationNumber({

@@ -1,7 +1,7 @@
-import { EMPTY_LOG_FILTER, filterLogs, listFilterNames, toggleYear } from './logFilter';
-import { groupByMonth, sumAreaAc } from './logSummaries';
 import { createId } from '../../../test/factories/ids';
 import { createLog, createLogLine, summarizeLogs } from '../../../test/factories/logs';
+import { EMPTY_LOG_FILTER, filterLogs, listFilterNames, toggleYear } from './logFilter';
+import { groupByMonth, sumAreaAc } from './logSummaries';
 
 const summaries = summarizeLogs([
   createLog({

@@ -1,9 +1,9 @@
-import type { Log } from './logSchema';
-import type { LogSummary } from './logSummaries';
 import { removeDuplicates } from '../../utils/collections';
 import { createQueryMatcher } from '../../utils/createQueryMatcher';
 import { joinParts } from '../../utils/text';
 import { formatCalendarDate } from '../../utils/timestamps';
+import type { Log } from './logSchema';
+import type { LogSummary } from './logSummaries';
 
 /** Inclusive calendar dates, such as "2026-06-10". */
 export interface DateRange {

@@ -1,10 +1,3 @@
-import { loadActiveLog } from './activeLog';
-import { deleteLog } from './deletedLogs';
-import { describeLogLine } from './describeLog';
-import { discardEmptyDraft, finishLog, startLog } from './logLifecycle';
-import { getEndTime } from './logTimes';
-import { pauseTimer } from './logTransitions';
-import { updateLog } from './updateLog';
 import { US_OPTIONS } from '../../../test/factories/formatOptions';
 import { createLog, createRunningLog } from '../../../test/factories/logs';
 import {
@@ -22,6 +15,13 @@ import { createLine, createPlan, createSheet } from '../../../test/factories/she
 import { completeStep, createLoadProgress } from '../loads/loadProgress';
 import { saveLoadProgress } from '../loads/saveLoadProgress';
 import { deleteSheet, saveSheet } from '../sheets/sheetActions';
+import { loadActiveLog } from './activeLog';
+import { deleteLog } from './deletedLogs';
+import { describeLogLine } from './describeLog';
+import { discardEmptyDraft, finishLog, startLog } from './logLifecycle';
+import { getEndTime } from './logTimes';
+import { pauseTimer } from './logTransitions';
+import { updateLog } from './updateLog';
 
 const sheet = createSheet({
   lines: [

@@ -1,4 +1,6 @@
 import type { Services } from '../createServices';
+import type { SheetPlan } from '../sheets/sheetSchema';
+import type { UpdateResult } from '../storage/createCollectionStore';
 import { findActiveLog, loadActiveLog } from './activeLog';
 import { copySheetToLog } from './createLog';
 import { captureLocation } from './logLocation';
@@ -6,7 +8,6 @@ import type { Log } from './logSchema';
 import { finishTimer, startTimer } from './logTransitions';
 import { syncReminders } from './reminders';
 import { updateLog } from './updateLog';
-import type { UpdateResult } from '../storage/createCollectionStore';
 
 export type StartResult = UpdateResult | { kind: 'other_log_active' };
 
@@ -16,7 +17,11 @@ async function removeSheetProgress(services: Services, logId: string): Promise<v
   if (log?.mixSheetId) await services.loadProgress.removeRecord(log.mixSheetId);
 }
 
-async function activateDraft(services: Services, logId: string): Promise<UpdateResult> {
+async function activateDraft(
+  services: Services,
+  logId: string,
+  plan?: SheetPlan,
+): Promise<UpdateResult> {
   const storedLog = await services.logs.loadRecord(logId);
   const sheetId = storedLog.kind === 'found' ? storedLog.record.mixSheetId : null;
   const sheet = sheetId ? await services.sheets.loadRecord(sheetId) : null;
@@ -32,7 +37,10 @@ async function activateDraft(services: Services, logId: string): Promise<UpdateR
 
   return updateLog(services, logId, (draft) => {
     if (draft.status !== 'draft' || draft.deletedAt !== null) return draft;
-    const log = copySheetToLog(draft, sheet?.kind === 'found' ? sheet.record : null);
+    const log = copySheetToLog(
+      draft,
+      sheet?.kind === 'found' ? { ...sheet.record, ...plan } : null,
+    );
     return startTimer({
       ...log,
       timeZone: services.device.region.getTimeZone(),
@@ -50,13 +58,20 @@ async function setUpActiveLog(services: Services, logId: string): Promise<void> 
   await captureLocation(services, logId);
 }
 
-/** Resolves once the timer runs. Reminders and the location fix follow without delaying it. */
-export function startLog(services: Services, logId: string): Promise<StartResult> {
+/**
+ * Resolves once the timer runs; reminders and the location fix follow without delaying it. The log
+ * copies `plan` if given, and otherwise its sheet as it is now.
+ */
+export function startLog(
+  services: Services,
+  logId: string,
+  plan?: SheetPlan,
+): Promise<StartResult> {
   return services.logActivationMutex.runExclusive(async (): Promise<StartResult> => {
     const activeLog = await loadActiveLog(services);
     if (activeLog) return { kind: activeLog.id === logId ? 'saved' : 'other_log_active' };
 
-    const result = await activateDraft(services, logId);
+    const result = await activateDraft(services, logId, plan);
     const isActivated = findActiveLog(services.logs.state.getState().records)?.id === logId;
     if (isActivated) void setUpActiveLog(services, logId);
     return result;

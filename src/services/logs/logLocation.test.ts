@@ -1,6 +1,3 @@
-import { deleteLog } from './deletedLogs';
-import { finishLog } from './logLifecycle';
-import { captureLocation, formatAccuracy, isLowAccuracy } from './logLocation';
 import { METRIC_OPTIONS, US_OPTIONS } from '../../../test/factories/formatOptions';
 import {
   createDeferred,
@@ -9,6 +6,9 @@ import {
   getRecord,
   startNewLog,
 } from '../../../test/factories/services';
+import { deleteLog } from './deletedLogs';
+import { finishLog } from './logLifecycle';
+import { captureLocation, formatAccuracy, isLowAccuracy } from './logLocation';
 
 const LOCATION_FIX = { lat: 42.0311, lon: -93.77462, accuracyM: 5, isApproximate: false };
 

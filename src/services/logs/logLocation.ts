@@ -1,11 +1,11 @@
-import type { LocationFix } from './logSchema';
-import { updateUnfinishedLog } from './updateLog';
 import { LOW_ACCURACY_THRESHOLD_M } from '../../config/limits';
 import { ExactDecimal } from '../../utils/decimal';
 import type { FormatOptions } from '../../utils/FormatOptions';
 import { DISTANCE, formatQuantity } from '../../utils/quantities';
 import type { Services } from '../createServices';
 import type { LocationResult } from '../device/LocationService';
+import type { LocationFix } from './logSchema';
+import { updateUnfinishedLog } from './updateLog';
 
 export type LocationStatus = LocationResult['kind'] | 'locating' | 'write_failed';
 

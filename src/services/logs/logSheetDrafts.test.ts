@@ -1,5 +1,5 @@
-import { createRemainderDraft, duplicateLogPlan } from './logSheetDrafts';
 import { createLog, createLogLine } from '../../../test/factories/logs';
+import { createRemainderDraft, duplicateLogPlan } from './logSheetDrafts';
 
 test('a duplicate has the corrected rate and spray volume of the record', () => {
   const log = createLog({ lines: [createLogLine('24')], details: { sprayVolumeGpa: '20' } });

@@ -1,7 +1,7 @@
-import type { Log } from './logSchema';
 import { ExactDecimal, roundResidue } from '../../utils/decimal';
 import { duplicateSheet, type SheetDraft } from '../sheets/sheetFormValues';
 import { SHEET_RANGES } from '../sheets/sheetRanges';
+import type { Log } from './logSchema';
 
 /** Uses the record's own lines and spray volume, which include any corrections. */
 export function duplicateLogPlan({ sheetCopy, lines, details }: Log): SheetDraft {

@@ -1,9 +1,9 @@
-import { listMissingDetails } from './listMissingDetails';
-import type { Log } from './logSchema';
-import { getReentryTimeMs, getStartTime } from './logTimes';
 import { groupItems, memoizeByReference } from '../../utils/collections';
 import { createSearchText } from '../../utils/createQueryMatcher';
 import { getCalendarDate } from '../../utils/timestamps';
+import { listMissingDetails } from './listMissingDetails';
+import type { Log } from './logSchema';
+import { getReentryTimeMs, getStartTime } from './logTimes';
 
 /** What the list sorts, filters and totals by, computed once for each version of a log. */
 export interface LogSummary {

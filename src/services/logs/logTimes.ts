@@ -1,7 +1,6 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { startOfMinute } from 'date-fns/startOfMinute';
 
-import type { Log, Segment } from './logSchema';
 import type { FormatOptions } from '../../utils/FormatOptions';
 import {
   createTimestamp,
@@ -9,6 +8,7 @@ import {
   getUtcOffset,
   replaceUtcOffset,
 } from '../../utils/timestamps';
+import type { Log, Segment } from './logSchema';
 
 /** An open segment ends at `nowMs`. It counts as 0 if the clock was set back past its start. */
 export function calculateDurationSec(segments: readonly Segment[], nowMs = Date.now()): number {

@@ -1,7 +1,7 @@
-import type { LogDetails, LogLine } from './logSchema';
 import type { Amount } from '../../utils/amounts';
 import { ExactDecimal } from '../../utils/decimal';
 import { calculateAmount, RATE_DEFINITIONS } from '../sheets/rates';
+import type { LogDetails, LogLine } from './logSchema';
 
 /** The product applied to the area treated. Null if a value that it depends on is unknown. */
 export function calculateLineTotal(

@@ -1,8 +1,8 @@
-import { calculateDurationSec, getEndTime } from './logTimes';
-import { finishTimer, pauseTimer, resumeTimer, startTimer } from './logTransitions';
 import { createLog, createRunningLog } from '../../../test/factories/logs';
 import { createPlan } from '../../../test/factories/sheets';
 import { createLoadProgress } from '../loads/loadProgress';
+import { calculateDurationSec, getEndTime } from './logTimes';
+import { finishTimer, pauseTimer, resumeTimer, startTimer } from './logTransitions';
 
 const MINUTE_MS = 60_000;
 const START_MS = Date.parse('2026-06-10T14:00:00Z');

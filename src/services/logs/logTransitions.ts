@@ -1,7 +1,7 @@
 /** Each transition returns its argument if the log is in another state, so a repeat is harmless. */
-import { isActiveLog, type Log, type Segment } from './logSchema';
 import { createTimestamp } from '../../utils/timestamps';
 import { calculateMixedAreaAc, countMixedLoads } from '../loads/loadProgress';
+import { isActiveLog, type Log, type Segment } from './logSchema';
 
 function closeSegments(segments: readonly Segment[], timestamp: string): Segment[] {
   // If the clock was set back, the segment ends where it started.

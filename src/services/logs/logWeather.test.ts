@@ -1,8 +1,3 @@
-import { deleteLog } from './deletedLogs';
-import { finishLog } from './logLifecycle';
-import { pauseTimer } from './logTransitions';
-import { addWeatherSnapshot, captureWeather } from './logWeather';
-import { updateLog } from './updateLog';
 import { createLog, createWeatherSnapshot } from '../../../test/factories/logs';
 import {
   createDeferred,
@@ -12,6 +7,11 @@ import {
   startNewLog,
 } from '../../../test/factories/services';
 import { TEST_FORECAST } from '../../../test/fakes/FakeApiClient';
+import { deleteLog } from './deletedLogs';
+import { finishLog } from './logLifecycle';
+import { pauseTimer } from './logTransitions';
+import { addWeatherSnapshot, captureWeather } from './logWeather';
+import { updateLog } from './updateLog';
 
 let services;
 

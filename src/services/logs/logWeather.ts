@@ -1,9 +1,9 @@
 import { createTimestamp } from '../../utils/timestamps';
 import type { Services } from '../createServices';
+import type { WeatherSnapshot } from '../weather/weatherSchema';
 import { captureLocation } from './logLocation';
 import type { Log } from './logSchema';
 import { updateUnfinishedLog } from './updateLog';
-import type { WeatherSnapshot } from '../weather/weatherSchema';
 
 export type CaptureOutcome = 'captured' | 'no_location' | 'unavailable' | 'write_failed';
 

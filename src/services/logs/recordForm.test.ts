@@ -1,10 +1,10 @@
-import { createDraftLog, createPastLog } from './createLog';
-import { createEmptyLineInput, createRecordFormValues, parseRecordForm } from './recordForm';
 import { COMMA_OPTIONS, US_OPTIONS } from '../../../test/factories/formatOptions';
 import { createId } from '../../../test/factories/ids';
 import { createLog } from '../../../test/factories/logs';
 import { createProduct } from '../../../test/factories/products';
 import { EMPTY_PROFILE } from '../settings/profileSchema';
+import { createDraftLog, createPastLog } from './createLog';
+import { createEmptyLineInput, createRecordFormValues, parseRecordForm } from './recordForm';
 
 const createInput = (text) => ({ text, storedValue: null });
 const createSegments = (...timePairs) =>

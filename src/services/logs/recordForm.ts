@@ -1,13 +1,3 @@
-import { getDefaultRegistrationNumber } from './createLog';
-import {
-  QUANTITY_DETAIL_NAMES,
-  QUANTITY_DETAILS,
-  TEXT_DETAIL_NAMES,
-  TEXT_DETAILS,
-  type QuantityDetailName,
-  type TextDetailName,
-} from './logFields';
-import type { Log, LogLine, Segment } from './logSchema';
 import { MAX_NAME_LENGTH } from '../../config/limits';
 import type { FormatOptions } from '../../utils/FormatOptions';
 import { createErrorCollector, type FormErrors } from '../../utils/formErrors';
@@ -21,6 +11,16 @@ import { getFutureTimeError } from '../../utils/timestamps';
 import type { Product } from '../catalog/productSchema';
 import { parseRateInputs, type RateInput } from '../sheets/rateInput';
 import { createDraftLine, createRateInput } from '../sheets/sheetFormValues';
+import { getDefaultRegistrationNumber } from './createLog';
+import {
+  QUANTITY_DETAIL_NAMES,
+  QUANTITY_DETAILS,
+  TEXT_DETAIL_NAMES,
+  TEXT_DETAILS,
+  type QuantityDetailName,
+  type TextDetailName,
+} from './logFields';
+import type { Log, LogLine, Segment } from './logSchema';
 
 export type RecordLineInput = RateInput & Pick<LogLine, 'registrationNumber' | 'containerSize'>;
 

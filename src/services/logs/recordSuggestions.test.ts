@@ -1,11 +1,11 @@
+import { createId } from '../../../test/factories/ids';
+import { createLog, summarizeLogs } from '../../../test/factories/logs';
+import { createProduct } from '../../../test/factories/products';
 import {
   findIntervalSource,
   listDistinctDetails,
   listSuggestionSources,
 } from './recordSuggestions';
-import { createId } from '../../../test/factories/ids';
-import { createLog, summarizeLogs } from '../../../test/factories/logs';
-import { createProduct } from '../../../test/factories/products';
 
 test('logs of the same field are suggested before newer ones', () => {
   const log = createLog({ id: createId(1) });

@@ -1,8 +1,8 @@
+import { removeDuplicates } from '../../utils/collections';
+import type { Product } from '../catalog/productSchema';
 import type { TextDetailName } from './logFields';
 import type { Log, LogDetails } from './logSchema';
 import type { LogSummary } from './logSummaries';
-import { removeDuplicates } from '../../utils/collections';
-import type { Product } from '../catalog/productSchema';
 
 /** Bounds the work of each keystroke, whatever the length of the history. */
 const MAX_SOURCE_LOG_COUNT = 300;

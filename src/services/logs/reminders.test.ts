@@ -1,8 +1,3 @@
-import { deleteLog } from './deletedLogs';
-import { finishLog } from './logLifecycle';
-import { pauseTimer } from './logTransitions';
-import { syncReminders } from './reminders';
-import { updateLog } from './updateLog';
 import {
   createDeferred,
   createTestServices,
@@ -12,6 +7,11 @@ import {
   startNewLog,
 } from '../../../test/factories/services';
 import { createSheet } from '../../../test/factories/sheets';
+import { deleteLog } from './deletedLogs';
+import { finishLog } from './logLifecycle';
+import { pauseTimer } from './logTransitions';
+import { syncReminders } from './reminders';
+import { updateLog } from './updateLog';
 
 let services;
 

@@ -2,11 +2,11 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import { formatCount } from '../../utils/text';
 import type { Services } from '../createServices';
+import type { Reminder } from '../device/ReminderService';
 import { loadActiveLog } from './activeLog';
 import { getLogTitle } from './describeLog';
 import type { Log } from './logSchema';
 import { getStartTime } from './logTimes';
-import type { Reminder } from '../device/ReminderService';
 
 /** iOS keeps at most 64 pending requests. Each launch and foreground schedules the next 48. */
 const SCHEDULED_REMINDER_COUNT = 48;

@@ -1,7 +1,7 @@
-import { savePastLog, saveRecordContent } from './saveRecordContent';
 import { US_OPTIONS } from '../../../test/factories/formatOptions';
 import { createLog } from '../../../test/factories/logs';
 import { createTestServices, getRecord } from '../../../test/factories/services';
+import { savePastLog, saveRecordContent } from './saveRecordContent';
 
 test('saving the form records corrections and keeps notes that changed meanwhile', async () => {
   const services = createTestServices();

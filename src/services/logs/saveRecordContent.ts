@@ -1,11 +1,11 @@
 import type { FormatOptions } from '../../utils/FormatOptions';
 import type { Services } from '../createServices';
+import { isProfileEmpty, profileSchema } from '../settings/profileSchema';
+import type { UpdateResult } from '../storage/createCollectionStore';
 import { appendCorrections } from './corrections';
 import type { Log, LogDetails } from './logSchema';
 import type { RecordContent } from './recordForm';
 import { updateLog } from './updateLog';
-import { isProfileEmpty, profileSchema } from '../settings/profileSchema';
-import type { UpdateResult } from '../storage/createCollectionStore';
 
 /** The first applicator entered on a record becomes the profile, so that it is typed only once. */
 async function initializeProfile({ profile }: Services, details: LogDetails): Promise<void> {

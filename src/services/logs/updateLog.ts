@@ -1,7 +1,7 @@
 import { createLaterTimestamp } from '../../utils/timestamps';
 import type { Services } from '../createServices';
-import type { Log } from './logSchema';
 import type { UpdateResult } from '../storage/createCollectionStore';
+import type { Log } from './logSchema';
 
 /** Applies `update` to the stored log and advances `updatedAt`, unless it returns its argument. */
 export function updateLog(

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
-import { findPrecautions } from './findPrecautions';
 import { createProduct, getCatalogProduct } from '../../../test/factories/products';
 import { loadBundledCatalog } from '../catalog/loadBundledCatalog';
 import type { Precaution } from '../catalog/precautionSchema';
 import type { Product } from '../catalog/productSchema';
+import { findPrecautions } from './findPrecautions';
 
 const copper = createProduct({ name: 'Copper', tags: ['copper'] });
 const acid = createProduct({ name: 'Acid', tags: ['acidifier'] });

@@ -1,8 +1,8 @@
-import { matchesSelector } from './matchesSelector';
-import { sortProductsByMixRank } from './sortProductsByMixRank';
 import { compareStrings } from '../../utils/compareStrings';
 import { type Precaution, SEVERITIES } from '../catalog/precautionSchema';
 import type { Product } from '../catalog/productSchema';
+import { matchesSelector } from './matchesSelector';
+import { sortProductsByMixRank } from './sortProductsByMixRank';
 
 export interface PrecautionMatch {
   /** The most severe matching precaution of its `problemId`. */

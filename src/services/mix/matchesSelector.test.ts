@@ -1,7 +1,7 @@
-import { matchesSelector } from './matchesSelector';
 import { createProduct } from '../../../test/factories/products';
 import type { Selector } from '../catalog/precautionSchema';
 import type { Product } from '../catalog/productSchema';
+import { matchesSelector } from './matchesSelector';
 
 const product = createProduct({
   id: 'premix',

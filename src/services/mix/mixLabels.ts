@@ -1,7 +1,7 @@
-import type { PrecautionMatch } from './findPrecautions';
-import { isCustomOrder } from './mixProducts';
 import type { Severity } from '../catalog/precautionSchema';
 import type { Product } from '../catalog/productSchema';
+import type { PrecautionMatch } from './findPrecautions';
+import { isCustomOrder } from './mixProducts';
 
 export const SEVERITY_LABELS: Record<Severity, string> = {
   avoid: 'Avoid',

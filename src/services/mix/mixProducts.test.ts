@@ -1,6 +1,6 @@
+import { createProduct } from '../../../test/factories/products';
 import { getOrderTitle } from './mixLabels';
 import { addProduct, moveProduct, refreshMix } from './mixProducts';
-import { createProduct } from '../../../test/factories/products';
 
 const [granule, suspension, emulsion, solution] = ['WG', 'SC', 'EC', 'SL'].map((formulation) =>
   createProduct({ name: formulation, formulation }),

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { getMixRank } from './mixRank';
-import { sortProductsByMixRank } from './sortProductsByMixRank';
 import { MAX_MIX_PRODUCT_COUNT } from '../../config/limits';
 import { productSchema, type Product } from '../catalog/productSchema';
 import { refreshProducts } from '../catalog/resolveProducts';
 import type { RecordFormat } from '../storage/recordFormat';
+import { getMixRank } from './mixRank';
+import { sortProductsByMixRank } from './sortProductsByMixRank';
 
 /** The current mix: copies of its products, in mixing order. */
 export const MIX_FORMAT: RecordFormat<Product[]> = {
@@ -43,11 +43,29 @@ export function moveProduct(
   return [...otherProducts.slice(0, index), product, ...otherProducts.slice(index)];
 }
 
-/** Applies product changes to a mix. The guideline order follows them; a custom order stays. */
+/** The guideline order follows a change to a product; a custom order stays. */
+function sortUnlessCustomOrder(
+  previousProducts: readonly Product[],
+  products: Product[],
+): Product[] {
+  return isCustomOrder(previousProducts) ? products : sortProductsByMixRank(products);
+}
+
+export function replaceProduct(
+  products: readonly Product[],
+  productId: string,
+  replacement: Product,
+): Product[] {
+  return sortUnlessCustomOrder(
+    products,
+    products.map((product) => (product.id === productId ? replacement : product)),
+  );
+}
+
+/** Replaces each product with its version in `availableProducts`, if it has one. */
 export function refreshMix(
   products: readonly Product[],
   availableProducts: readonly Product[],
 ): Product[] {
-  const currentProducts = refreshProducts(products, availableProducts);
-  return isCustomOrder(products) ? currentProducts : sortProductsByMixRank(currentProducts);
+  return sortUnlessCustomOrder(products, refreshProducts(products, availableProducts));
 }

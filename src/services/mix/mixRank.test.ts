@@ -1,6 +1,6 @@
-import { getMixingStep } from './mixRank';
 import { createProduct, getCatalogProduct } from '../../../test/factories/products';
 import { FORMULATIONS } from '../catalog/productSchema';
+import { getMixingStep } from './mixRank';
 
 test.each([
   ['compatibility_agent', ['CA']],

@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { sortProductsByMixRank } from './sortProductsByMixRank';
 import { createProduct, getCatalogProduct } from '../../../test/factories/products';
 import { loadBundledCatalog } from '../catalog/loadBundledCatalog';
 import type { Product } from '../catalog/productSchema';
+import { sortProductsByMixRank } from './sortProductsByMixRank';
 
 function getSortedIds(overrides: Partial<Product>[]): string[] {
   return sortProductsByMixRank(overrides.map(createProduct)).map((product) => product.id);

@@ -1,7 +1,7 @@
-import { getMixRank } from './mixRank';
 import { compareStrings } from '../../utils/compareStrings';
 import { normalizeSearchText } from '../../utils/normalizeSearchText';
 import { CATEGORIES, type Product } from '../catalog/productSchema';
+import { getMixRank } from './mixRank';
 
 function compareByMixRank(first: Product, second: Product): number {
   return (

@@ -1,13 +1,13 @@
 import * as fc from 'fast-check';
 
-import { calculateSheet } from './calculateSheet';
-import { createSheetFormValues } from './sheetFormValues';
-import { sheetPlanSchema } from './sheetSchema';
 import { assertProperty } from '../../../test/arbitraries/assertProperty';
 import { createDecimalTextArbitrary, planArbitrary } from '../../../test/arbitraries/sheets';
 import { METRIC_OPTIONS } from '../../../test/factories/formatOptions';
 import { parseTypedSheet } from '../../../test/factories/sheets';
 import { ExactDecimal } from '../../utils/decimal';
+import { calculateSheet } from './calculateSheet';
+import { createSheetFormValues } from './sheetFormValues';
+import { sheetPlanSchema } from './sheetSchema';
 
 const RELATIVE_TOLERANCE = 1e-12;
 

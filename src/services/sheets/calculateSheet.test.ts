@@ -1,7 +1,7 @@
-import { calculateSheet } from './calculateSheet';
 import { METRIC_OPTIONS, US_OPTIONS } from '../../../test/factories/formatOptions';
 import { parseTypedSheet } from '../../../test/factories/sheets';
 import { AREA, formatQuantity } from '../../utils/quantities';
+import { calculateSheet } from './calculateSheet';
 
 function calculateTypedSheet(typedSheet, options = US_OPTIONS) {
   return calculateSheet(parseTypedSheet(typedSheet, options).plan);

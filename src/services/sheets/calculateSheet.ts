@@ -1,7 +1,7 @@
-import { planLoads, type LoadGroup } from './planLoads';
-import { calculateAmount, RATE_DEFINITIONS, type Rate } from './rates';
 import type { AmountUnit } from '../../utils/amounts';
 import { ExactDecimal, roundResidue, type Decimal, type DecimalValue } from '../../utils/decimal';
+import { planLoads, type LoadGroup } from './planLoads';
+import { calculateAmount, RATE_DEFINITIONS, type Rate } from './rates';
 
 export interface JobInput {
   fieldSizeAc: string;

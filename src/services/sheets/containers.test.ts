@@ -1,5 +1,5 @@
-import { formatInContainers, formatRequiredContainers } from './containers';
 import { METRIC_OPTIONS, US_OPTIONS } from '../../../test/factories/formatOptions';
+import { formatInContainers, formatRequiredContainers } from './containers';
 
 const JUG = { value: '2.5', unit: 'gal' };
 const BAG = { value: '51', unit: 'lb' };

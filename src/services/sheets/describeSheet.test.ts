@@ -1,7 +1,7 @@
-import { calculateJob } from './calculateSheet';
-import { describeLine, describeLoadGroups } from './describeSheet';
 import { METRIC_OPTIONS, US_OPTIONS } from '../../../test/factories/formatOptions';
 import { createLine, createPlan, parseTypedSheet } from '../../../test/factories/sheets';
+import { calculateJob } from './calculateSheet';
+import { describeLine, describeLoadGroups } from './describeSheet';
 
 /** Maps the label of each amount of the first line to its `textName` property. */
 function describeAmounts(plan, options = US_OPTIONS, textName = 'text') {

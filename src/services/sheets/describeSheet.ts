@@ -1,16 +1,16 @@
 /** The wording of a sheet's results, shared by the screens, the PDF and the text. */
-import { calculateLine, type Job } from './calculateSheet';
-import { formatInContainers, formatRequiredContainers } from './containers';
-import type { LoadGroup } from './planLoads';
-import { getDisplayUnit, RATE_DEFINITIONS } from './rates';
-import { REQUIRED_QUANTITY_NAMES, SHEET_RANGES } from './sheetRanges';
-import type { SheetLine } from './sheetSchema';
 import { convertAmount, formatAmount, formatCompoundAmount } from '../../utils/amounts';
 import { roundResidue, type DecimalValue } from '../../utils/decimal';
 import type { FormatOptions } from '../../utils/FormatOptions';
 import type { LabeledValue } from '../../utils/labeledValue';
 import { AREA, formatQuantity, VOLUME } from '../../utils/quantities';
 import { formatInteger } from '../../utils/text';
+import { calculateLine, type Job } from './calculateSheet';
+import { formatInContainers, formatRequiredContainers } from './containers';
+import type { LoadGroup } from './planLoads';
+import { getDisplayUnit, RATE_DEFINITIONS } from './rates';
+import { REQUIRED_QUANTITY_NAMES, SHEET_RANGES } from './sheetRanges';
+import type { SheetLine } from './sheetSchema';
 
 export interface AmountDescription {
   /** In the rate's own unit: "960 fl oz". */

@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 
-import { parseSheetForm } from './parseSheetForm';
-import { createSheetFormValues } from './sheetFormValues';
 import { assertProperty } from '../../../test/arbitraries/assertProperty';
 import { METRIC_OPTIONS, US_OPTIONS } from '../../../test/factories/formatOptions';
 import { createLine, createPlan, parseTypedSheet } from '../../../test/factories/sheets';
 import { ExactDecimal } from '../../utils/decimal';
+import { parseSheetForm } from './parseSheetForm';
+import { createSheetFormValues } from './sheetFormValues';
 
 const OPTIONS = { us: US_OPTIONS, metric: METRIC_OPTIONS };
 const PATHS = { fieldSize: 'fieldSizeAc', sprayVolume: 'sprayVolumeGpa', tankSize: 'tankSizeGal' };

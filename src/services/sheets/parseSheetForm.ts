@@ -1,9 +1,3 @@
-import type { JobInput } from './calculateSheet';
-import { parseRateInputs } from './rateInput';
-import { isUnitCompatible } from './rates';
-import type { DraftLine, SheetFormValues, SheetLineInput } from './sheetFormValues';
-import { REQUIRED_QUANTITY_NAMES, SHEET_RANGES, type SheetQuantityName } from './sheetRanges';
-import type { SheetLine, SheetPlan } from './sheetSchema';
 import { MAX_CONTAINER_SIZE, MAX_NAME_LENGTH } from '../../config/limits';
 import { roundResidue } from '../../utils/decimal';
 import type { FormatOptions } from '../../utils/FormatOptions';
@@ -12,6 +6,12 @@ import type { ParseResult } from '../../utils/parseDecimalInput';
 import { createFixedQuantity, formatQuantity, VOLUME } from '../../utils/quantities';
 import { parseQuantityInput } from '../../utils/quantityInput';
 import { parseTextInput } from '../../utils/text';
+import type { JobInput } from './calculateSheet';
+import { parseRateInputs } from './rateInput';
+import { isUnitCompatible } from './rates';
+import type { DraftLine, SheetFormValues, SheetLineInput } from './sheetFormValues';
+import { REQUIRED_QUANTITY_NAMES, SHEET_RANGES, type SheetQuantityName } from './sheetRanges';
+import type { SheetLine, SheetPlan } from './sheetSchema';
 
 export interface ParsedSheetForm {
   /** For the fields that hold an invalid value. */

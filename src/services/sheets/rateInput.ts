@@ -1,3 +1,10 @@
+import { MAX_RATE } from '../../config/limits';
+import type { RateUnit } from '../../config/rateUnits';
+import { convertAmount } from '../../utils/amounts';
+import { divideRoundedValues, ExactDecimal, type Decimal } from '../../utils/decimal';
+import type { FormatOptions } from '../../utils/FormatOptions';
+import { parseDecimalInput, type ParseResult } from '../../utils/parseDecimalInput';
+import type { Product } from '../catalog/productSchema';
 import {
   calculateAmount,
   formatRate,
@@ -6,13 +13,6 @@ import {
   sumLiquidVolumeGal,
   type Rate,
 } from './rates';
-import { MAX_RATE } from '../../config/limits';
-import type { RateUnit } from '../../config/rateUnits';
-import { convertAmount } from '../../utils/amounts';
-import { divideRoundedValues, ExactDecimal, type Decimal } from '../../utils/decimal';
-import type { FormatOptions } from '../../utils/FormatOptions';
-import { parseDecimalInput, type ParseResult } from '../../utils/parseDecimalInput';
-import type { Product } from '../catalog/productSchema';
 
 export interface RateInput {
   product: Product;

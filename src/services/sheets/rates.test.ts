@@ -1,8 +1,8 @@
-import { formatRate, getInitialRateUnit, listRateUnits } from './rates';
 import { METRIC_OPTIONS, US_OPTIONS } from '../../../test/factories/formatOptions';
 import { createProduct } from '../../../test/factories/products';
 import { createLine } from '../../../test/factories/sheets';
 import { RATE_UNITS } from '../../config/rateUnits';
+import { formatRate, getInitialRateUnit, listRateUnits } from './rates';
 
 test('a dry product offers only units of mass', () => {
   expect(listRateUnits(createProduct({ physicalForm: 'dry' }), US_OPTIONS)).toEqual([

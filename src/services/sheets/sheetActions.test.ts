@@ -1,9 +1,3 @@
-import { calculateJob } from './calculateSheet';
-import { describeLine } from './describeSheet';
-import { parseSheetForm } from './parseSheetForm';
-import { formatRate } from './rates';
-import { deleteSheet, saveSheet } from './sheetActions';
-import { createSheetFormValues } from './sheetFormValues';
 import { METRIC_OPTIONS, US_OPTIONS } from '../../../test/factories/formatOptions';
 import { createId } from '../../../test/factories/ids';
 import { createLog } from '../../../test/factories/logs';
@@ -16,6 +10,12 @@ import {
 import { createPlan, createSheet, parseTypedSheet } from '../../../test/factories/sheets';
 import { createLoadProgress } from '../loads/loadProgress';
 import { saveLoadProgress } from '../loads/saveLoadProgress';
+import { calculateJob } from './calculateSheet';
+import { describeLine } from './describeSheet';
+import { parseSheetForm } from './parseSheetForm';
+import { formatRate } from './rates';
+import { deleteSheet, saveSheet } from './sheetActions';
+import { createSheetFormValues } from './sheetFormValues';
 
 const SHEET_ID = createId(1);
 

@@ -1,8 +1,8 @@
 import { createLaterTimestamp, createTimestamp } from '../../utils/timestamps';
 import type { Services } from '../createServices';
-import type { SheetPlan } from './sheetSchema';
 import type { WriteResult } from '../storage/createRecordStorage';
 import { runWrites } from '../storage/runWrites';
+import type { SheetPlan } from './sheetSchema';
 
 export function saveSheet({ sheets }: Services, id: string, plan: SheetPlan): Promise<WriteResult> {
   const savedSheet = sheets.state.getState().records.get(id);

@@ -1,3 +1,6 @@
+import { COMMA_OPTIONS, US_OPTIONS } from '../../../test/factories/formatOptions';
+import { createProduct } from '../../../test/factories/products';
+import { createLine, createPlan, createSheet } from '../../../test/factories/sheets';
 import { parseSheetForm } from './parseSheetForm';
 import {
   alignLinesWithProducts,
@@ -6,9 +9,6 @@ import {
   createSheetLineInput,
   duplicateSheet,
 } from './sheetFormValues';
-import { COMMA_OPTIONS, US_OPTIONS } from '../../../test/factories/formatOptions';
-import { createProduct } from '../../../test/factories/products';
-import { createLine, createPlan, createSheet } from '../../../test/factories/sheets';
 
 test('a new line has no rate', () => {
   expect(

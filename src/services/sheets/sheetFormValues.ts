@@ -1,12 +1,12 @@
-import type { RateInput } from './rateInput';
-import { getInitialRateUnit } from './rates';
-import { SHEET_RANGES, type SheetQuantityName } from './sheetRanges';
-import type { SheetLine, SheetPlan } from './sheetSchema';
 import { getPreferredFamily, type AmountUnit } from '../../utils/amounts';
 import { formatPlainNumber } from '../../utils/formatNumber';
 import type { FormatOptions } from '../../utils/FormatOptions';
 import { createQuantityInput, type QuantityInput } from '../../utils/quantityInput';
 import type { Product } from '../catalog/productSchema';
+import type { RateInput } from './rateInput';
+import { getInitialRateUnit } from './rates';
+import { SHEET_RANGES, type SheetQuantityName } from './sheetRanges';
+import type { SheetLine, SheetPlan } from './sheetSchema';
 
 /** A line whose rate may be unknown. */
 export type DraftLine = Omit<SheetLine, 'rate'> & { rate: string | null };
@@ -82,14 +82,16 @@ export function duplicateSheet({
   return { name, sprayVolumeGpa, tankSizeGal, shouldEqualizeLoads, lines };
 }
 
-/** Returns one line for each of `products`, keeping what was typed for a product that stays. */
+/** Returns one line for each of `products`, keeping what was typed for it or for its original. */
 export function alignLinesWithProducts<Line extends RateInput>(
   lines: readonly Line[],
   products: readonly Product[],
   createLine: (product: Product) => Line,
 ): Line[] {
+  const findLine = (productId?: string): Line | undefined =>
+    lines.find(({ product }) => product.id === productId);
   return products.map((product) => {
-    const line = lines.find((candidate) => candidate.product.id === product.id);
+    const line = findLine(product.id) ?? findLine(product.originalProductId);
     // A rate by volume means nothing for a custom product that was changed to a dry one.
     return line?.product.physicalForm === product.physicalForm
       ? { ...line, product }

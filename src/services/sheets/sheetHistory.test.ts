@@ -1,7 +1,7 @@
-import { findLastLine, findRateOutliers, getSheetHistory, searchSheets } from './sheetHistory';
 import { createId } from '../../../test/factories/ids';
 import { createProduct } from '../../../test/factories/products';
 import { createLine, createPlan, createSheet } from '../../../test/factories/sheets';
+import { findLastLine, findRateOutliers, getSheetHistory, searchSheets } from './sheetHistory';
 
 const sheets = [
   createSheet({

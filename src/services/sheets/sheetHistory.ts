@@ -1,11 +1,11 @@
-import { calculateRateRatio } from './rateInput';
-import type { DraftLine } from './sheetFormValues';
-import type { Sheet, SheetLine, SheetPlan } from './sheetSchema';
 import { RATE_OUTLIER_FACTOR } from '../../config/limits';
 import { memoizeByReference, removeDuplicates } from '../../utils/collections';
 import { createQueryMatcher, createSearchText } from '../../utils/createQueryMatcher';
 import { ExactDecimal, type Decimal } from '../../utils/decimal';
 import type { Product } from '../catalog/productSchema';
+import { calculateRateRatio } from './rateInput';
+import type { DraftLine } from './sheetFormValues';
+import type { Sheet, SheetLine, SheetPlan } from './sheetSchema';
 
 export interface SheetHistory {
   /** Most recently saved first. */

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { FakeStorage } from '../../../test/fakes/FakeStorage';
 import { createCollectionStore } from './createCollectionStore';
 import { createRecordStorage } from './createRecordStorage';
-import { FakeStorage } from '../../../test/fakes/FakeStorage';
 
 const ITEM_FORMAT = {
   name: 'item',

@@ -1,9 +1,9 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { splitIntoBatches, type ProgressListener } from '../../utils/batches';
 import type { RecordStorage, WriteResult } from './createRecordStorage';
 import type { ReadResult, RecordFormat, UnreadableReason } from './recordFormat';
-import { splitIntoBatches, type ProgressListener } from '../../utils/batches';
 
 /** Small enough that parsing and validating one batch fits in a frame. */
 const READ_BATCH_SIZE = 25;

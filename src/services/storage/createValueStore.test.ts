@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { FakeStorage } from '../../../test/fakes/FakeStorage';
 import { createRecordStorage } from './createRecordStorage';
 import { createValueStore } from './createValueStore';
-import { FakeStorage } from '../../../test/fakes/FakeStorage';
 
 const COUNTER_FORMAT = { name: 'counter', version: 1, schema: z.int() };
 const incrementCount = (count) => count + 1;

@@ -1,3 +1,6 @@
+import { METRIC_OPTIONS, US_OPTIONS } from '../../../test/factories/formatOptions';
+import { createWeatherSnapshot } from '../../../test/factories/logs';
+import { TEST_FORECAST } from '../../../test/fakes/FakeApiClient';
 import {
   formatConditions,
   formatDriftCaution,
@@ -5,9 +8,6 @@ import {
   formatWind,
   formatWindDirection,
 } from './describeWeather';
-import { METRIC_OPTIONS, US_OPTIONS } from '../../../test/factories/formatOptions';
-import { createWeatherSnapshot } from '../../../test/factories/logs';
-import { TEST_FORECAST } from '../../../test/fakes/FakeApiClient';
 
 test.each([
   [0, 'N'],

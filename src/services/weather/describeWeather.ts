@@ -1,9 +1,9 @@
-import type { WeatherValues } from './weatherSchema';
 import { HIGH_WIND_THRESHOLD_MPH, INVERSION_THRESHOLD_MPH } from '../../config/limits';
 import type { FormatOptions } from '../../utils/FormatOptions';
 import { formatQuantity, SPEED, TEMPERATURE } from '../../utils/quantities';
 import { joinParts } from '../../utils/text';
 import { createTimestampAtOffset, formatTime, getUtcOffset } from '../../utils/timestamps';
+import type { WeatherValues } from './weatherSchema';
 
 // prettier-ignore
 const COMPASS_POINTS = [

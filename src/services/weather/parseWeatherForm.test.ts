@@ -1,6 +1,6 @@
+import { COMMA_OPTIONS, US_OPTIONS } from '../../../test/factories/formatOptions';
 import { formatConditions, formatDriftCaution, formatWind } from './describeWeather';
 import { createWeatherFormValues, parseWeatherForm } from './parseWeatherForm';
-import { COMMA_OPTIONS, US_OPTIONS } from '../../../test/factories/formatOptions';
 
 function parseTypedWeather(
   { windDirection = 225, takenAt = '2020-06-10T14:00:00Z', ...texts },

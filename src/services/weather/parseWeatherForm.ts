@@ -1,8 +1,8 @@
-import { MANUAL_SOURCE, WEATHER_RANGES, type WeatherValues } from './weatherSchema';
 import type { FormatOptions } from '../../utils/FormatOptions';
 import { createErrorCollector, getFirstError, type FormErrors } from '../../utils/formErrors';
 import { parseQuantityInput, type QuantityInput } from '../../utils/quantityInput';
 import { getFutureTimeError } from '../../utils/timestamps';
+import { MANUAL_SOURCE, WEATHER_RANGES, type WeatherValues } from './weatherSchema';
 
 type WeatherQuantityName = keyof typeof WEATHER_RANGES;
 

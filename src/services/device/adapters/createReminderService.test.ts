@@ -1,12 +1,12 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { createReminderService } from './createReminderService';
 import {
   notificationsState,
   resetNotificationsMock,
   tapNotification,
 } from '../../../../test/mocks/expoNotifications';
+import { createReminderService } from './createReminderService';
 
 jest.mock('expo-notifications', () =>
   jest.requireActual('../../../../test/mocks/expoNotifications'),

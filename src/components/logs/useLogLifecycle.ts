@@ -1,0 +1,91 @@
+import { countMixedLoads, haveSameMix } from '../../services/loads/loadProgress';
+import { finishLog, startLog } from '../../services/logs/logLifecycle';
+import type { Log } from '../../services/logs/logSchema';
+import { formatRate } from '../../services/sheets/rates';
+import type { SheetPlan } from '../../services/sheets/sheetSchema';
+import type { FormatOptions } from '../../utils/FormatOptions';
+import { formatQuantity, VOLUME_PER_AREA } from '../../utils/quantities';
+import { joinParts } from '../../utils/text';
+import { createTimestamp } from '../../utils/timestamps';
+import { useServices } from '../app/contexts';
+import { useFormatOptions } from '../app/useFormatOptions';
+import { useWrite } from '../app/useWrite';
+import { getProgressSource, useLoadProgress } from '../loads/useLoadProgress';
+import { useStackNavigation } from '../navigation/routes';
+import { useDialogs } from '../ui/DialogProvider';
+import { useActiveLogPrompt } from './useActiveLogPrompt';
+
+function describeMix({ lines, sprayVolumeGpa }: SheetPlan, options: FormatOptions): string {
+  const rates = lines.map((line) => `${line.product.name} ${formatRate(line, options)}`);
+  return joinParts([...rates, formatQuantity(sprayVolumeGpa, VOLUME_PER_AREA, options)]);
+}
+
+interface LogLifecycle {
+  startSpraying(): Promise<void>;
+  finishSpraying(): Promise<void>;
+}
+
+export function useLogLifecycle(log: Log): LogLifecycle {
+  const navigation = useStackNavigation();
+  const services = useServices();
+  const options = useFormatOptions();
+  const runWrite = useWrite();
+  const ensureNoActiveLog = useActiveLogPrompt();
+  const { confirmAction, selectOption } = useDialogs();
+  const { checklist } = useLoadProgress(getProgressSource(log));
+
+  async function startSpraying(): Promise<void> {
+    if (!(await ensureNoActiveLog())) return;
+
+    let plan: SheetPlan | undefined;
+    if (checklist && !haveSameMix(checklist.progress.plan, checklist.latestPlan)) {
+      const { progress, latestPlan } = checklist;
+      plan = await selectOption({
+        title: 'Which mix are you spraying?',
+        message: 'The sheet changed after loading began. The record keeps the one you choose.',
+        options: [
+          {
+            value: progress.plan,
+            title: 'As loaded',
+            subtitle: describeMix(progress.plan, options),
+          },
+          {
+            value: latestPlan,
+            title: 'As on the sheet now',
+            subtitle: describeMix(latestPlan, options),
+          },
+        ],
+      });
+      if (!plan) return;
+    }
+    await runWrite(() => startLog(services, log.id, plan));
+  }
+
+  async function finishSpraying(): Promise<void> {
+    const progress = checklist?.progress;
+    const partialLoadWarning =
+      progress &&
+      progress.completedStepCount > 0 &&
+      `Load ${countMixedLoads(progress) + 1} is only partly mixed, and finishing clears its checked steps.`;
+    const isConfirmed = await confirmAction({
+      title: 'Finish this log?',
+      message: joinParts(
+        [
+          partialLoadWarning,
+          'The timer stops and can’t be restarted. You can still add details and correct the times.',
+        ],
+        '\n\n',
+      ),
+      confirmLabel: 'Finish log',
+      dismissLabel: 'Keep going',
+    });
+    // Taken once, so that retrying a failed write does not add time.
+    const finishedAt = createTimestamp();
+    if (!isConfirmed || !(await runWrite(() => finishLog(services, log.id, finishedAt)))) return;
+
+    const finishedLog = services.logs.state.getState().records.get(log.id);
+    if (finishedLog) navigation.navigate('RecordForm', { log: finishedLog, mode: 'finish' });
+  }
+
+  return { startSpraying, finishSpraying };
+}
