@@ -12,6 +12,7 @@ import { ErrorBoundary } from './components/app/ErrorBoundary';
 import { LabelNotice } from './components/app/LabelNotice';
 import type { NativeComponents } from './components/native/NativeComponents';
 import { RootNavigator } from './components/navigation/RootNavigator';
+import { DeferredMount } from './components/ui/Deferred';
 import { DialogProvider } from './components/ui/DialogProvider';
 import { useAppFonts } from './components/ui/useAppFonts';
 import type { Services } from './services/createServices';
@@ -56,7 +57,9 @@ export function App({ services, nativeComponents }: AppProps): ReactNode {
                   <DialogProvider>
                     <RootNavigator />
                     <LabelNotice />
-                    <BackgroundTasks />
+                    <DeferredMount>
+                      <BackgroundTasks />
+                    </DeferredMount>
                   </DialogProvider>
                 </NativeComponentsContext>
               </ServicesContext>

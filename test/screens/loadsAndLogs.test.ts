@@ -16,7 +16,6 @@ describe('starting a log after a rate was edited during loading', () => {
 
     await tapButton('Start Spray Log', 'Start', choice);
     await finishLog();
-    await tapButton('Skip');
 
     expectFigures(expectedFigure);
   });

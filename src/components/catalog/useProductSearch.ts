@@ -13,7 +13,7 @@ import { useServices } from '../app/contexts';
 import type { ProductSection } from './ProductList';
 import { useAvailableProducts } from './useCatalog';
 
-const getSearchIndex = memoizeByReference((products: readonly Product[]) =>
+export const getSearchIndex = memoizeByReference((products: readonly Product[]) =>
   createSearchIndex(products),
 );
 

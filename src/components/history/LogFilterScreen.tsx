@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { memo, useMemo, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import {
@@ -26,7 +26,11 @@ interface NameFilterProps {
   summaries: readonly LogSummary[];
 }
 
-function NameFilter({ criterion, label, summaries }: NameFilterProps): ReactNode {
+const NameFilter = memo(function NameFilter({
+  criterion,
+  label,
+  summaries,
+}: NameFilterProps): ReactNode {
   const { logFilter } = useServices();
   const selectedName = useStore(logFilter, (filter) => filter[criterion]);
   const names = useMemo(() => listFilterNames(summaries, criterion), [criterion, summaries]);
@@ -41,7 +45,7 @@ function NameFilter({ criterion, label, summaries }: NameFilterProps): ReactNode
       onToggle={(name) => logFilter.setState({ [criterion]: name === selectedName ? null : name })}
     />
   );
-}
+});
 
 export function LogFilterScreen({ navigation }: ScreenProps<'LogFilter'>): ReactNode {
   const { logFilter } = useServices();

@@ -32,6 +32,7 @@ import { Header } from '../navigation/Header';
 import { useStackNavigation, type ScreenProps } from '../navigation/routes';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { DeferredMount } from '../ui/Deferred';
 import { useDialogs } from '../ui/DialogProvider';
 import { InlineEmptyState } from '../ui/EmptyState';
 import { Column, WrapRow } from '../ui/layout';
@@ -39,8 +40,9 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Screen, screenStyles } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { DOUBLE_TAP_COOLDOWN_MS, useExclusiveAction } from '../ui/useExclusiveAction';
-import { CurrentStepCard, StepList } from './LoadSteps';
+import { CurrentStepCard } from './CurrentStepCard';
 import { PlanChangeBanner } from './PlanChangeBanner';
+import { StepList } from './StepList';
 import { useLoadProgress, type Checklist } from './useLoadProgress';
 
 /** Keeps the last completed steps visible above the current one. */
@@ -174,7 +176,9 @@ export function LoadChecklistScreen({ route }: ScreenProps<'LoadChecklist'>): Re
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { checklist, isLoading } = useLoadProgress(route.params.source);
   return checklist ? (
-    <LoadChecklist checklist={checklist} />
+    <DeferredMount>
+      <LoadChecklist checklist={checklist} />
+    </DeferredMount>
   ) : (
     <RecordFallback noun="checklist" isLoading={isLoading} />
   );

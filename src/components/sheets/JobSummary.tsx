@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { Job } from '../../services/sheets/calculateSheet';
 import {
@@ -21,7 +21,7 @@ interface GaugeRowProps {
   detail: string;
 }
 
-function GaugeRow({ fillRatio, title, detail }: GaugeRowProps): ReactNode {
+const GaugeRow = memo(function GaugeRow({ fillRatio, title, detail }: GaugeRowProps): ReactNode {
   return (
     <Row accessible>
       <TankGauge fillRatio={fillRatio} />
@@ -35,7 +35,7 @@ function GaugeRow({ fillRatio, title, detail }: GaugeRowProps): ReactNode {
       </Column>
     </Row>
   );
-}
+});
 
 interface JobSummaryProps {
   job: Job | null;

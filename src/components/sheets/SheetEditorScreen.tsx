@@ -23,6 +23,7 @@ import { WrapRow } from '../ui/layout';
 import { FormScreen } from '../ui/Screen';
 import { useExclusiveAction } from '../ui/useExclusiveAction';
 import { JobFields } from './JobFields';
+import { JobSuggestions } from './JobSuggestions';
 import { JobSummary } from './JobSummary';
 import { LoadOptions } from './LoadOptions';
 import { SheetLines } from './SheetLines';
@@ -57,8 +58,10 @@ function SheetEditor({ sheetId, draft, isSaved }: SheetEditorProps): ReactNode {
   /** Every action works on the saved sheet, so what is shared or loaded is what is on screen. */
   function saveAndRun(action?: (sheet: Sheet) => unknown): void {
     void runAction(async () => {
-      if (!plan || (needsSaving && !(await savePlan(plan)))) return;
-      form.markSaved(values);
+      if (needsSaving) {
+        if (!plan || !(await savePlan(plan))) return;
+        form.markSaved(values);
+      }
       const sheet = services.sheets.state.getState().records.get(sheetId);
       if (sheet) await action?.(sheet);
     });
@@ -116,7 +119,8 @@ function SheetEditor({ sheetId, draft, isSaved }: SheetEditorProps): ReactNode {
   return (
     <FormScreen footer={footer}>
       <Header title={isSaved ? draft.name || 'Mix sheet' : 'New mix sheet'} action={shareButton} />
-      <JobFields form={form} history={history} />
+      <JobFields form={form} />
+      <JobSuggestions form={form} history={history} />
       <JobSummary job={form.job}>
         <LoadTankButton
           sheetId={sheetId}
