@@ -23,8 +23,9 @@ async function startPreview(): Promise<void> {
   if (fontScale !== null) simulateFontScale(Number(fontScale));
 
   const sampleLogCount = parameters.get('samples');
-  if (sampleLogCount !== null)
+  if (sampleLogCount !== null) {
     await saveSampleRecords(createServices(device, api), Number(sampleLogCount));
+  }
 
   const services = createServices(device, api);
   registerRootComponent(() => <App services={services} nativeComponents={nativeComponents} />);

@@ -21,8 +21,9 @@ export function simulateFontScale(fontScale: number): void {
   for (const { style } of rules.filter((rule) => rule instanceof CSSStyleRule)) {
     for (const property of ['fontSize', 'lineHeight'] as const) {
       const size = parseFloat(style[property]);
-      if (size > 0)
+      if (size > 0) {
         style[property] = `${size * Math.min(fontScale, getMaxScale(property, size))}px`;
+      }
     }
   }
   document.styleSheets[0]?.insertRule(`${UNSCALED_TEXT_SELECTOR} { zoom: ${1 / fontScale}; }`);

@@ -24,8 +24,9 @@ export function parseDecimalInput(input: string, options: FormatOptions): ParseR
   const text = input.trim().replace('−', '-');
   if (NUMBER_PREFIX.test(text)) return { kind: 'empty' };
   // A leading zero does not count, because ".5" is stored, and validated again, as "0.5".
-  if (text.replace(/^0/, '').length > MAX_INPUT_LENGTH)
+  if (text.replace(/^0/, '').length > MAX_INPUT_LENGTH) {
     return { kind: 'invalid', message: `Use at most ${MAX_INPUT_LENGTH} digits.` };
+  }
 
   // Some keyboards in comma regions offer only a dot, so "1.250" may mean 1250 or 1,25.
   if (

@@ -77,7 +77,8 @@ export function parseQuantityInput(
   if (result.kind !== 'valid') return result;
 
   const value = roundResidue(result.value);
-  if (value.lt(range.min) || value.gt(range.max))
+  if (value.lt(range.min) || value.gt(range.max)) {
     return { kind: 'invalid', message: formatRangeError(range, options) };
+  }
   return result;
 }

@@ -14,7 +14,8 @@ export function useServices(): Services {
 
 export function useNativeComponents(): NativeComponents {
   const components = use(NativeComponentsContext);
-  if (!components)
+  if (!components) {
     throw new Error('useNativeComponents requires a NativeComponentsContext ancestor');
+  }
   return components;
 }

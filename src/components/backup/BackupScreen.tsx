@@ -23,8 +23,9 @@ export function BackupScreen(): ReactNode {
   const { ratio, runWithProgress } = useProgress();
   const [pickedBackup, setPickedBackup] = useState<Backup | null>(null);
 
-  if (pickedBackup)
+  if (pickedBackup) {
     return <RestorePreview backup={pickedBackup} onClose={() => setPickedBackup(null)} />;
+  }
 
   const footer = (
     <>

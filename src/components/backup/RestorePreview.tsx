@@ -48,8 +48,9 @@ export function RestorePreview({ backup, onClose }: RestorePreviewProps): ReactN
       !(await runWrite(() =>
         runWithProgress((onProgress) => restoreBackup(services, backup, onProgress)),
       ))
-    )
+    ) {
       return;
+    }
     onClose();
     await showMessage({
       title: 'Backup restored',

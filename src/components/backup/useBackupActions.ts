@@ -35,8 +35,9 @@ export function useBackupActions(): BackupActions {
     for (const file of await serializeBackup(backup, { onProgress })) {
       if (
         !(await shareContent({ message: { subject: file.name, body: '' }, file }, 'system_sheet'))
-      )
+      ) {
         return;
+      }
       // The system reports a canceled share as a success, so only the user knows.
       const isSaved = await confirmAction({
         title: 'Did you save the backup?',

@@ -60,8 +60,9 @@ export function useProductSearch({
     }
 
     const hasQuery = query.trim() !== '';
-    if (favorites && !hasQuery)
+    if (favorites && !hasQuery) {
       return [{ products: listFavoriteProducts(favorites, allProducts).filter(matchesFilters) }];
+    }
 
     const products = searchProducts([catalogIndex, customIndex], query, matchesFilters);
     const recentProducts = hasQuery

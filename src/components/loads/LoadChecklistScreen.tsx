@@ -50,13 +50,14 @@ const SCROLL_MARGIN = 120;
 
 function CompletionState({ progress }: { progress: LoadProgress }): ReactNode {
   const options = useFormatOptions();
-  if (!hasStarted(progress))
+  if (!hasStarted(progress)) {
     return (
       <InlineEmptyState
         title={NOTHING_TO_MIX_TITLE}
         message={describeCoveredJob(calculateJob(progress.plan), options)}
       />
     );
+  }
 
   const area = formatQuantity(calculateMixedAreaAc(progress), AREA, options);
   return (

@@ -36,8 +36,9 @@ export function useLoadProgress(source: ProgressOwner): {
   const sheetProgress = useRecord(services.loadProgress, log ? null : sheetId);
 
   const latestPlan = log ? getLogPlan(log) : sheet.record;
-  if (!latestPlan || sheetProgress.isLoading)
+  if (!latestPlan || sheetProgress.isLoading) {
     return { checklist: null, isLoading: sheet.isLoading || sheetProgress.isLoading };
+  }
 
   const savedProgress = log ? log.loadProgress : (sheetProgress.record?.progress ?? null);
   const checklist: Checklist = {

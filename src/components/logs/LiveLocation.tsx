@@ -64,8 +64,9 @@ export const LiveLocation = memo(function LiveLocation({
     if (status !== 'denied' && status !== 'services_off') return;
     const { location, system } = services.device;
     return system.subscribeToForeground(async () => {
-      if (['granted', 'approximate'].includes(await location.getPermissionStatus()))
+      if (['granted', 'approximate'].includes(await location.getPermissionStatus())) {
         await captureLocation(services, logId);
+      }
     });
   }, [logId, services, status]);
 

@@ -35,8 +35,9 @@ export const DetailTextField = memo(function DetailTextField({
 
   function applySuggestion(details: LogDetails): void {
     setValue(name, details[name]);
-    if (name === 'customerName' && details.customerAddress !== '')
+    if (name === 'customerName' && details.customerAddress !== '') {
       setValue('customerAddress', details.customerAddress);
+    }
   }
 
   return (

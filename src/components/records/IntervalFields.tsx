@@ -28,8 +28,9 @@ export function IntervalFields({ log, form }: { log: Log; form: RecordForm }): R
   const intervalEnds = describeIntervalEnds({ ...log, ...content }, options);
 
   function copyIntervals(details: LogDetails): void {
-    for (const name of INTERVAL_NAMES)
+    for (const name of INTERVAL_NAMES) {
       setValue(name, createQuantityInput(details[name], QUANTITY_DETAILS[name], options));
+    }
   }
 
   return (

@@ -41,11 +41,12 @@ const SITE_FIELD_NAMES = [
 ] as const;
 
 function suggestArea({ mixedLoads, sheetCopy }: Log): { areaAc: string; hint: string } | null {
-  if (mixedLoads)
+  if (mixedLoads) {
     return {
       areaAc: mixedLoads.areaAc,
       hint: `From the ${formatCount(mixedLoads.loadCount, 'load')} you mixed. The totals follow it.`,
     };
+  }
   return (
     sheetCopy && { areaAc: sheetCopy.fieldSizeAc, hint: 'From the sheet. The totals follow it.' }
   );

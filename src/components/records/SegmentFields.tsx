@@ -20,8 +20,9 @@ export function SegmentFields({
 
   /** Moving the start to another day moves the end with it. */
   function moveStart(segment: Segment, start: string): Segment {
-    if (segment.end === null || getCalendarDate(start) === getCalendarDate(segment.start))
+    if (segment.end === null || getCalendarDate(start) === getCalendarDate(segment.start)) {
       return { ...segment, start };
+    }
     const shiftMs = Date.parse(start) - Date.parse(segment.start);
     return { start, end: createLogTimestamp(log, Date.parse(segment.end) + shiftMs, options) };
   }

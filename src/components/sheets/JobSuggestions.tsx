@@ -35,8 +35,9 @@ export function JobSuggestions({
   if (fieldSheets.length === 0 && !lastSheet) return null;
 
   function copyQuantities(sheet: Sheet, names: SheetQuantityName[]): void {
-    for (const name of names)
+    for (const name of names) {
       setValue(name, createQuantityInput(sheet[name], SHEET_RANGES[name], options));
+    }
   }
 
   function copyField(sheet: Sheet): void {

@@ -42,8 +42,9 @@ export function SheetImportScreen({ navigation, route }: ScreenProps<'SheetImpor
 
   async function savePlan(): Promise<void> {
     if (!(await confirmHazards({ products, confirmLabel: 'Save anyway' }))) return;
-    if (await runWrite(() => saveImportedSheet(services, sheetId, plan)))
+    if (await runWrite(() => saveImportedSheet(services, sheetId, plan))) {
       navigation.replace('SheetEditor', { sheetId });
+    }
   }
 
   const footer = (

@@ -30,8 +30,9 @@ export function SheetsScreen(): ReactNode {
   /** A sheet starts from the mix, so that its order and precautions are seen first. */
   function startSheet(): void {
     navigation.navigate('Tabs', { screen: 'Mix' });
-    if (services.mix.state.getState().length === 0)
+    if (services.mix.state.getState().length === 0) {
       navigation.navigate('ProductPicker', { listName: 'mix' });
+    }
   }
 
   async function importSheet(): Promise<void> {
@@ -39,8 +40,9 @@ export function SheetsScreen(): ReactNode {
       parseSheetFile(text, options),
     );
     if (result?.kind === 'valid') navigation.navigate('SheetImport', { plan: result.value });
-    if (result?.kind === 'invalid')
+    if (result?.kind === 'invalid') {
       await showMessage({ title: 'Can’t import this file', message: result.message });
+    }
   }
 
   const actions = (

@@ -39,8 +39,9 @@ export function useSheetMenu(sheet: Sheet): SheetMenu {
         { value: 'delete', icon: 'trash-can-outline', title: 'Delete' },
       ],
     });
-    if (action === 'load')
+    if (action === 'load') {
       navigation.navigate('LoadChecklist', { source: { kind: 'sheet', id: sheet.id } });
+    }
     if (action === 'duplicate') openNewSheet(duplicateSheet(sheet));
     if (action === 'share') navigation.navigate('ShareSheet', { sheetId: sheet.id });
     if (action === 'delete') await confirmDeletion();

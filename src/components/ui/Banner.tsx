@@ -59,12 +59,13 @@ export function Banner({
     </>
   );
 
-  if (!onPress)
+  if (!onPress) {
     return (
       <View aria-live="polite" style={style}>
         {content}
       </View>
     );
+  }
   return (
     <Touchable aria-expanded={isExpanded} onPress={onPress} style={style}>
       {content}

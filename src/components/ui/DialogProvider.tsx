@@ -56,8 +56,9 @@ function createDialogs(queue: StoreApi<DialogProps[]>): Dialogs {
     renderContent?: (closeDialog: (result: T) => void) => ReactNode,
   ): Promise<T | undefined> {
     // A double tap requests the same dialog twice; the repeat counts as dismissed.
-    if (queue.getState().some(({ title }) => title === text.title))
+    if (queue.getState().some(({ title }) => title === text.title)) {
       return Promise.resolve(undefined);
+    }
 
     Keyboard.dismiss();
     return new Promise((resolve) => {

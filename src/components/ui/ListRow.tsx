@@ -47,12 +47,13 @@ export function ListRow({
   isExpanded,
   ...content
 }: ListRowProps): ReactNode {
-  if (!onPress)
+  if (!onPress) {
     return (
       <View style={styles.row}>
         <RowContent {...content} />
       </View>
     );
+  }
   return (
     <Touchable aria-expanded={isExpanded} onPress={onPress} style={styles.row}>
       <RowContent {...content} />

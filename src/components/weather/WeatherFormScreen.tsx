@@ -51,8 +51,9 @@ export function WeatherFormScreen({ navigation, route }: ScreenProps<'WeatherFor
       !(await runWrite(() =>
         updateLog(services, log.id, (currentLog) => addWeatherSnapshot(currentLog, snapshot)),
       ))
-    )
+    ) {
       return;
+    }
     disableGuard();
     navigation.goBack();
   }

@@ -45,12 +45,13 @@ function SnapshotView({
       confirmLabel: 'Remove',
       isDangerous: true,
     });
-    if (isConfirmed)
+    if (isConfirmed) {
       await runWrite(() =>
         updateLog(services, logId, (log) =>
           appendCorrections(log, removeWeatherSnapshot(log, snapshot.id), options),
         ),
       );
+    }
   }
 
   return (

@@ -43,28 +43,32 @@ export function parseTransferFile<T>(
 ): ImportResult<T> {
   // `trim` also removes the byte order mark that Windows editors add.
   const trimmedText = text.trim();
-  if (trimmedText === '')
+  if (trimmedText === '') {
     return {
       kind: 'invalid',
       message: 'This file is empty. Check that it has finished downloading.',
     };
+  }
 
   const json = parseJson(trimmedText);
-  if (json === undefined && text.includes('"tankside-'))
+  if (json === undefined && text.includes('"tankside-')) {
     return createDamagedResult('It is cut short or garbled. Ask for a new copy.');
+  }
 
   const header = formatSchema.safeParse(json).data;
   if (!header) return { kind: 'invalid', message: 'This file wasn’t made by Tankside.' };
-  if (header.format !== expectedHeader.format)
+  if (header.format !== expectedHeader.format) {
     return { kind: 'invalid', message: WRONG_FORMAT_MESSAGES[header.format] };
+  }
   if (Number(header.version) > expectedHeader.version) {
     return {
       kind: 'invalid',
       message: 'This file comes from a newer version of Tankside. Update the app, then try again.',
     };
   }
-  if (header.version !== expectedHeader.version)
+  if (header.version !== expectedHeader.version) {
     return createDamagedResult('Its version is missing or not valid.');
+  }
 
   const content = schema.safeParse(json);
   return content.success

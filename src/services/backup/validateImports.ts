@@ -28,8 +28,9 @@ function findProductSchemaError(product: Product): z.ZodError | undefined {
 }
 
 export function findProductError(products: readonly Product[]): string | undefined {
-  if (new Set(products.map(({ id }) => id)).size < products.length)
+  if (new Set(products.map(({ id }) => id)).size < products.length) {
     return 'A product is listed twice.';
+  }
   const error = products.map(findProductSchemaError).find(Boolean);
   return error && describeSchemaError(error);
 }
@@ -62,8 +63,9 @@ function findLoadError(log: Log, options: FormatOptions): string | undefined {
 }
 
 function findSegmentError({ status, segments }: Log): string | undefined {
-  if (segments.some(({ start, end }) => end !== null && Date.parse(end) < Date.parse(start)))
+  if (segments.some(({ start, end }) => end !== null && Date.parse(end) < Date.parse(start))) {
     return 'The end is before the start.';
+  }
 
   const expectedOpenIndex = status === 'running' ? segments.length - 1 : -1;
   const isConsistent =

@@ -66,8 +66,9 @@ async function checkForNewerCatalog(services: Services): Promise<RefreshOutcome>
 
   const result = await services.api.fetchCatalog(catalogVersion);
   if (result.kind !== 'success') return 'unavailable';
-  if (result.data && result.data.catalogVersion > catalogVersion)
+  if (result.data && result.data.catalogVersion > catalogVersion) {
     return saveDownloadedCatalog(services, result.data);
+  }
 
   await services.catalogManifest.updateValue((manifest) => ({
     ...manifest,

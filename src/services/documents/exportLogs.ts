@@ -46,8 +46,9 @@ export async function createExportContent(
     subject: joinParts([`Application records, ${formatDateRange(dateRange)}`, partLabel]),
     body: `The attached file holds ${formatCount(summaries.length, 'application record')}.`,
   };
-  if (format === 'pdf')
+  if (format === 'pdf') {
     return { message, file: { name, html: await renderLogsHtml(logExport, options, onProgress) } };
+  }
 
   const text = await renderLogsCsv(
     summaries.map(({ log }) => log),

@@ -36,12 +36,13 @@ function buildJobSection(job: Job, options: FormatOptions): DocumentSection {
 }
 
 function buildLoadsSection(job: Job, options: FormatOptions): DocumentSection {
-  if (job.tankCount === 0)
+  if (job.tankCount === 0) {
     return {
       title: NOTHING_TO_MIX_TITLE,
       kind: 'paragraph',
       text: describeCoveredJob(job, options),
     };
+  }
   return {
     title: 'Loads',
     kind: 'table',

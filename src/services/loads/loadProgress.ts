@@ -89,8 +89,9 @@ export function canUndoStep(progress: LoadProgress): boolean {
 
 export function undoStep(progress: LoadProgress): LoadProgress {
   if (!canUndoStep(progress)) return progress;
-  if (progress.completedStepCount > 0)
+  if (progress.completedStepCount > 0) {
     return { ...progress, completedStepCount: progress.completedStepCount - 1 };
+  }
   const previousLoad = { ...progress, completedLoadCount: progress.completedLoadCount - 1 };
   return { ...previousLoad, completedStepCount: listCurrentSteps(previousLoad).length - 1 };
 }

@@ -16,8 +16,9 @@ export function saveLoadProgress(
   { kind, id }: ProgressOwner,
   progress: LoadProgress,
 ): Promise<UpdateResult> {
-  if (kind === 'sheet')
+  if (kind === 'sheet') {
     return services.loadProgress.saveRecord({ id, progress, updatedAt: createTimestamp() });
+  }
   return updateLog(services, id, (log) =>
     isActiveLog(log) ? { ...log, loadProgress: progress } : log,
   );

@@ -18,8 +18,9 @@ function listCorrectableValues(log: Log, options: FormatOptions): Map<string, La
   const values = new Map<string, LabeledValue>();
   for (const name of TEXT_DETAIL_NAMES) values.set(name, describeTextDetail(log.details, name));
   // With every digit that can be typed, so that rounding cannot hide a change.
-  for (const name of QUANTITY_DETAIL_NAMES)
+  for (const name of QUANTITY_DETAIL_NAMES) {
     values.set(name, describeQuantityDetail(log.details, name, options, MAX_INPUT_DECIMAL_PLACES));
+  }
   describeSegments(log, options).forEach((value, index) => values.set(`segment:${index}`, value));
   for (const line of log.lines) {
     const { id, name } = line.product;
@@ -58,8 +59,9 @@ export function appendCorrections(previousLog: Log, editedLog: Log, options: For
     options,
   )) {
     const newValue = editedValues.get(key)?.value ?? null;
-    if (previousValue !== null && newValue !== previousValue)
+    if (previousValue !== null && newValue !== previousValue) {
       corrections.push({ correctedAt, label, previousValue, newValue });
+    }
   }
   return { ...editedLog, corrections };
 }

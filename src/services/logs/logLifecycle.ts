@@ -27,8 +27,9 @@ async function activateDraft(
   const sheet = sheetId ? await services.sheets.loadRecord(sheetId) : null;
   const sheetProgress = sheetId ? await services.loadProgress.loadRecord(sheetId) : null;
   // Starting without the progress would remove it, and its loads would be dosed again.
-  if (sheetProgress?.kind === 'unreadable' && sheetProgress.reason === 'read_failed')
+  if (sheetProgress?.kind === 'unreadable' && sheetProgress.reason === 'read_failed') {
     return { kind: 'write_failed' };
+  }
 
   // The id is written first: after a kill it points at a draft, whereas the reverse order would
   // leave a running log that launch cannot find.

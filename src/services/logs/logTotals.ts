@@ -9,8 +9,9 @@ export function calculateLineTotal(
   { areaTreatedAc, sprayVolumeGpa }: LogDetails,
 ): Amount | null {
   const needsSprayVolume = RATE_DEFINITIONS[rateUnit].basis.measure === 'volumeGal';
-  if (rate === null || areaTreatedAc === null || (needsSprayVolume && sprayVolumeGpa === null))
+  if (rate === null || areaTreatedAc === null || (needsSprayVolume && sprayVolumeGpa === null)) {
     return null;
+  }
   return calculateAmount(
     { rate, rateUnit },
     { areaAc: areaTreatedAc, volumeGal: ExactDecimal.mul(areaTreatedAc, sprayVolumeGpa ?? 0) },

@@ -106,8 +106,9 @@ export function parseSheetForm(values: SheetFormValues, options: FormatOptions):
   const requiredErrors: FormErrors = {};
   const quantities = { fieldSizeAc, sprayVolumeGpa, tankSizeGal };
   for (const path of REQUIRED_QUANTITY_NAMES) {
-    if (!quantities[path] && !errors[path])
+    if (!quantities[path] && !errors[path]) {
       requiredErrors[path] = `Enter the ${SHEET_RANGES[path].label.toLowerCase()}.`;
+    }
   }
   if (lines.length === 0) requiredErrors.lines = 'Add at least one product.';
   lines.forEach(({ product, rate }, index) => {

@@ -53,8 +53,9 @@ export function planLoads(input: LoadPlanInput): LoadGroup[] {
   if (roundResidue(residualVolume).gte(roundResidue(totalVolume))) return [];
 
   const loadCount = roundResidue(totalVolume.div(tankSize)).ceil().toNumber();
-  if (loadCount === 1)
+  if (loadCount === 1) {
     return [createGroup(1, ExactDecimal.min(totalVolume, tankSize), residualVolume)];
+  }
 
   if (input.shouldEqualizeLoads) {
     // Mix cannot be taken out of the tank, so a large residual volume sets the first load.

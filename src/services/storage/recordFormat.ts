@@ -28,8 +28,9 @@ export function deserializeRecord<T>(format: RecordFormat<T>, text: string | nul
 
   const envelope = envelopeSchema.safeParse(parseJson(text));
   if (!envelope.success) return { kind: 'unreadable', reason: 'corrupt' };
-  if (envelope.data.version > format.version)
+  if (envelope.data.version > format.version) {
     return { kind: 'unreadable', reason: 'newer_version' };
+  }
 
   const record = format.schema.safeParse(envelope.data.data);
   return record.success

@@ -52,19 +52,22 @@ export function parseWeatherForm(
   const gustMph = collectNumber('gustMph');
   const tempF = collectNumber('tempF');
   const humidityPct = collectNumber('humidityPct');
-  if (gustMph !== null && gustMph < (windSpeedMph ?? 0))
+  if (gustMph !== null && gustMph < (windSpeedMph ?? 0)) {
     errors.gustMph = 'Gusts can’t be slower than the wind.';
+  }
   errors.takenAt = getFutureTimeError(takenAt);
 
   const requiredErrors: FormErrors = {};
   if (windSpeedMph === null) requiredErrors.windSpeedMph = 'Enter the wind speed, or 0 for calm.';
-  if (windSpeedMph !== 0 && windDirection === null)
+  if (windSpeedMph !== 0 && windDirection === null) {
     requiredErrors.windDirection = 'Choose where the wind comes from.';
+  }
   if (tempF === null) requiredErrors.tempF = 'Enter the temperature.';
 
   const wind = windSpeedMph === null ? null : { windSpeedMph, gustMph };
-  if (wind === null || tempF === null || getFirstError(errors, requiredErrors))
+  if (wind === null || tempF === null || getFirstError(errors, requiredErrors)) {
     return { errors, requiredErrors, wind, weather: null };
+  }
 
   const windDirDeg = windSpeedMph === 0 || windDirection === 'variable' ? null : windDirection;
   const weather = {

@@ -22,8 +22,9 @@ function writeCacheFile(name: string, text: string) {
 }
 
 function getCreatedFile(result: CreateFileResult) {
-  if (result.kind !== 'created')
+  if (result.kind !== 'created') {
     throw new Error(`Expected kind "created"; received "${result.kind}"`);
+  }
   return new File(result.file.uri);
 }
 
