@@ -1,6 +1,6 @@
 import { fillFields, tapButton, typeKeys } from '../support/actions';
 import { createCompleteLog } from '../support/fixtures';
-import { finishLog, openLog, startLog } from '../support/flows';
+import { finishLog, openDraftLog, openLog, startLog } from '../support/flows';
 import { getField, listErrors } from '../support/queries';
 import { renderApp } from '../support/renderApp';
 
@@ -29,9 +29,9 @@ describe('notes', () => {
 });
 
 describe('notes whose write failed', () => {
-  async function typeNotesWithFullStorage() {
+  async function typeNotesWithFullStorage(openLogScreen = startLog) {
     const app = await renderApp();
-    await startLog();
+    await openLogScreen();
     app.device.storage.remainingWriteCount = 0;
     await fillFields({ Notes: NOTES });
     app.device.storage.remainingWriteCount = Infinity;
@@ -50,6 +50,14 @@ describe('notes whose write failed', () => {
 
   it('are not discarded by Back without a confirmation', async () => {
     await typeNotesWithFullStorage();
+
+    await tapButton('Back', 'Keep editing');
+
+    expect(getField('Notes')).toHaveDisplayValue(NOTES);
+  });
+
+  it('stay on an otherwise empty draft when Back is declined', async () => {
+    await typeNotesWithFullStorage(openDraftLog);
 
     await tapButton('Back', 'Keep editing');
 

@@ -50,7 +50,12 @@ export function LogScreen({ navigation, route }: ScreenProps<'Log'>): ReactNode 
   const { record: log, isLoading } = useRecord(services.logs, logId);
 
   useEffect(
-    () => navigation.addListener('beforeRemove', () => void discardEmptyDraft(services, logId)),
+    () =>
+      navigation.addListener('beforeRemove', async (event) => {
+        // Lets the other listeners run first: the guard for unsaved notes may prevent the removal.
+        await Promise.resolve();
+        if (!event.defaultPrevented) await discardEmptyDraft(services, logId);
+      }),
     [logId, navigation, services],
   );
 
