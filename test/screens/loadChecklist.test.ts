@@ -49,6 +49,18 @@ describe('load checklist', () => {
     expect(listTexts(/Select Max/)).toEqual(['Caution: Select Max + Enlist One', 'Select Max']);
   });
 
+  it('does not restart from the first step when its progress cannot be read', async () => {
+    const app = await openChecklist();
+    await tapButton('Added', 'Added');
+    const [sheet] = await app.readStoredSheets();
+    app.device.storage.failingReadKeys.add(`loadProgress:${sheet.id}`);
+
+    await app.restartApp();
+    await selectSheetAction('Soybean post', 'Load the tank');
+
+    expectText('This checklist isn’t available');
+  });
+
   it('keeps the screen awake, unlike the screens before it', async () => {
     jest.mocked(useKeepAwake).mockClear();
     await renderApp({ sheets: [createSoybeanSheet()] });

@@ -26,6 +26,8 @@ export function useCollection<T>(store: CollectionStore<T>): CollectionState<T> 
 interface RecordState<T> {
   record: T | undefined;
   isLoading: boolean;
+  /** True if storage rejected the read, so a valid record may still exist. */
+  hasReadFailed: boolean;
 }
 
 /** Loads one record. It is undefined if `id` is null, or if it is absent or unreadable. */
@@ -39,5 +41,10 @@ export function useRecord<T>(store: CollectionStore<T>, id: string | null): Reco
     if (id !== null && id !== loadedId) void store.loadRecord(id).then(() => setLoadedId(id));
   }, [id, loadedId, store]);
 
-  return { record, isLoading: id !== null && record === undefined && id !== loadedId };
+  const isMissing = id !== null && record === undefined;
+  return {
+    record,
+    isLoading: isMissing && id !== loadedId,
+    hasReadFailed: isMissing && store.getUnreadableReason(id) === 'read_failed',
+  };
 }

@@ -17,16 +17,18 @@ export interface Checklist {
   hasSheetDiverged: boolean;
 }
 
+interface ChecklistState {
+  checklist: Checklist | null;
+  isLoading: boolean;
+}
+
 /** A draft has not taken over its sheet's progress yet. */
 export function getProgressSource({ id, status, mixSheetId }: Log): ProgressOwner {
   return status === 'draft' && mixSheetId ? { kind: 'sheet', id: mixSheetId } : { kind: 'log', id };
 }
 
 /** Resolves a sheet or log to its one progress record: that of the active log, if it has one. */
-export function useLoadProgress(source: ProgressOwner): {
-  checklist: Checklist | null;
-  isLoading: boolean;
-} {
+export function useLoadProgress(source: ProgressOwner): ChecklistState {
   const services = useServices();
   const activeLog = useActiveLog();
   const log =
@@ -36,7 +38,8 @@ export function useLoadProgress(source: ProgressOwner): {
   const sheetProgress = useRecord(services.loadProgress, log ? null : sheetId);
 
   const latestPlan = log ? getLogPlan(log) : sheet.record;
-  if (!latestPlan || sheetProgress.isLoading) {
+  // Treating a failed read as no progress would repeat steps that are already in the tank.
+  if (!latestPlan || sheetProgress.isLoading || sheetProgress.hasReadFailed) {
     return { checklist: null, isLoading: sheet.isLoading || sheetProgress.isLoading };
   }
 
