@@ -1,3 +1,4 @@
+import { createSampleLine } from '../../dev/samples/sampleSheets';
 import { fillFields, tapButton } from '../support/actions';
 import {
   createCompleteLog,
@@ -45,6 +46,19 @@ describe('Use again', () => {
     await fillFields({ 'Field size': '100' });
 
     expectFigures('Field: 1,200 fl oz', 'Field: 200 pt');
+  });
+
+  it('asks for a confirmation if the mix has an "avoid" precaution', async () => {
+    const lines = [
+      createSampleLine('N-Pak AMS Liquid', '2.5', 'pct_vv'),
+      createSampleLine('Engenia', '12.8', 'fl_oz_ac'),
+    ];
+    await renderApp({ logs: [createCompleteLog({ sheet: createSoybeanSheet({ lines }) })] });
+    await openLog('North 90');
+
+    await tapButton('Use again');
+
+    expectText('This mix should be avoided');
   });
 });
 

@@ -14,21 +14,17 @@ import { screenStyles, TabScreen } from '../ui/Screen';
 import { TextButton } from '../ui/TextButton';
 import { MixingOrder } from './MixingOrder';
 import { ProductCounter } from './ProductCounter';
-import { useHazardConfirmation } from './useHazardConfirmation';
 import { useProductList } from './useProductList';
 
 function MixBuilder(): ReactNode {
   const navigation = useStackNavigation();
   const options = useFormatOptions();
   const { confirmAction } = useDialogs();
-  const confirmHazards = useHazardConfirmation();
   const openNewSheet = useOpenNewSheet();
   const { products, updateProducts } = useProductList('mix');
 
-  async function createSheet(): Promise<void> {
-    if (await confirmHazards({ products, confirmLabel: 'Create the sheet anyway' })) {
-      openNewSheet({ lines: products.map((product) => createDraftLine(product, options)) });
-    }
+  function createSheet(): Promise<void> {
+    return openNewSheet({ lines: products.map((product) => createDraftLine(product, options)) });
   }
 
   async function clearMix(): Promise<void> {
