@@ -103,3 +103,11 @@ test('an import keeps the receiver’s version of a custom product', async () =>
   await saveImportedSheet(services, createId(7), plan);
   expect(await loadRecords(services.customProducts)).toMatchObject([{ name: 'Local name' }]);
 });
+
+test('an import keeps a custom product that a newer app version saved', async () => {
+  const key = `customProduct:${customProduct.id}`;
+  const storedText = JSON.stringify({ version: 2, data: {} });
+  const services = createTestServices([[key, storedText]]);
+  await saveImportedSheet(services, createId(7), plan);
+  expect(services.device.storage.values.get(key)).toBe(storedText);
+});

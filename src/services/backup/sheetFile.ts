@@ -53,12 +53,12 @@ export function parseSheetFile(text: string, options: FormatOptions): ImportResu
   return error ? createDamagedResult(error) : { kind: 'valid', value: result.value.sheet };
 }
 
-/** The receiver's own version of a product is never replaced. */
+/** The receiver's own version of a product is never replaced, even if it is unreadable. */
 async function addCustomProduct(
   { customProducts }: Services,
   product: Product,
 ): Promise<WriteResult> {
-  if ((await customProducts.loadRecord(product.id)).kind === 'found') return { kind: 'saved' };
+  if ((await customProducts.loadRecord(product.id)).kind !== 'not_found') return { kind: 'saved' };
   return customProducts.saveRecord({
     ...product,
     formulationSource: 'user',

@@ -137,3 +137,15 @@ test('a deleted product leaves the mix and the favorites, and stays on its sheet
     sheets: [sheet],
   });
 });
+
+describe('a copy of a product with a mixRank override', () => {
+  const baseProduct = createProduct({ formulation: 'SL', subcategory: null, mixRank: 2 });
+
+  test('keeps the override', () => {
+    expect(createCustomProduct({ formulation: 'SL' }, baseProduct).mixRank).toBe(2);
+  });
+
+  test('drops the override when its formulation changes', () => {
+    expect(createCustomProduct({ formulation: 'EC' }, baseProduct).mixRank).toBeNull();
+  });
+});

@@ -124,6 +124,9 @@ export function buildCustomProduct(
   const physicalForm = getPhysicalForm(values);
   const ingredientList = values.activeIngredients.join('; ');
   const hasSameIngredients = baseProduct?.activeIngredients.join('; ') === ingredientList;
+  const hasSameDefaultRank =
+    baseProduct?.formulation === values.formulation &&
+    baseProduct.subcategory === values.subcategory;
   return {
     ...fields,
     id: context.id,
@@ -135,7 +138,7 @@ export function buildCustomProduct(
     registrationNumbers: registrationNumber === '' ? [] : [registrationNumber],
     isRestrictedUse: values.isRestrictedUse || null,
     aliases: [],
-    mixRank: null,
+    mixRank: hasSameDefaultRank ? baseProduct.mixRank : null,
     defaultRateUnit: getDefaultRateUnit(values.category, physicalForm),
     catalogVersion: 0,
     originalProductId:

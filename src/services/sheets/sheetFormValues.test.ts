@@ -48,6 +48,16 @@ describe('changing the products', () => {
     expect(listRateTexts([second, third, first])).toEqual(['2', '', '1']);
   });
 
+  const customCopy = { ...first, id: 'custom-1', originalProductId: first.id };
+
+  test('a custom copy that replaces its original takes its rate', () => {
+    expect(listRateTexts([customCopy, second])).toEqual(['1', '2']);
+  });
+
+  test('a custom copy that is added beside its original has no rate', () => {
+    expect(listRateTexts([first, customCopy])).toEqual(['1', '']);
+  });
+
   test('a product that became dry loses its rate', () => {
     expect(listRateTexts([{ ...first, physicalForm: 'dry' }, second])).toEqual(['', '2']);
   });

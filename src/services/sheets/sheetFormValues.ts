@@ -82,16 +82,21 @@ export function duplicateSheet({
   return { name, sprayVolumeGpa, tankSizeGal, shouldEqualizeLoads, lines };
 }
 
-/** Returns one line for each of `products`, keeping what was typed for it or for its original. */
+/**
+ * Returns one line for each of `products`, keeping what was typed for it. A custom copy takes the
+ * line of its original only if it replaces that original.
+ */
 export function alignLinesWithProducts<Line extends RateInput>(
   lines: readonly Line[],
   products: readonly Product[],
   createLine: (product: Product) => Line,
 ): Line[] {
-  const findLine = (productId?: string): Line | undefined =>
-    lines.find(({ product }) => product.id === productId);
+  const removedLines = lines.filter((line) => !products.some(({ id }) => id === line.product.id));
+
   return products.map((product) => {
-    const line = findLine(product.id) ?? findLine(product.originalProductId);
+    const line =
+      lines.find((candidate) => candidate.product.id === product.id) ??
+      removedLines.find((candidate) => candidate.product.id === product.originalProductId);
     // A rate by volume means nothing for a custom product that was changed to a dry one.
     return line?.product.physicalForm === product.physicalForm
       ? { ...line, product }
