@@ -8,7 +8,7 @@ import { routeRequest, type FakeServerData, type Reply } from './routeRequest';
 export const BODY_FAULTS = ['slow', 'truncated', 'html'] as const;
 
 /** Each switch applies to every route, from the next request on. */
-export interface FakeServerSwitches {
+interface FakeServerSwitches {
   /** The delay between handling a request and answering it. */
   delayMs: number;
   /** Closes each connection without handling its request. */

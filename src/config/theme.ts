@@ -59,7 +59,7 @@ const DARK_COLORS: Colors = {
   favorite: '#FFCF70',
 };
 
-export interface ColorPair {
+interface ColorPair {
   foreground: string;
   background: string;
 }

@@ -1,6 +1,6 @@
 import { normalizeSearchText } from './normalizeSearchText';
 
-/** Joins and normalizes `parts` for `createQueryMatcher`. Apostrophes vary by keyboard, so they go. */
+/** Joins and normalizes `parts` for `createQueryMatcher`. Removes apostrophes, which vary by keyboard. */
 export function createSearchText(parts: readonly string[]): string {
   return normalizeSearchText(parts.join(' ')).replace(/['’]/g, '');
 }

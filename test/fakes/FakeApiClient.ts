@@ -1,18 +1,12 @@
+import { FIXED_WEATHER } from '../../dev/fakeServer/routeRequest';
 import type { ApiClient, ApiResult } from '../../src/services/api/createApiClient';
 import type { components } from '../../src/services/api/schema.generated';
 
 type Schemas = components['schemas'];
 
 export const TEST_FORECAST: Schemas['Weather'] = {
-  windSpeedMph: 6,
-  windDirDeg: 225,
-  gustMph: 9,
-  tempF: 74,
-  humidityPct: 58,
-  conditionCode: 2,
-  conditionText: 'Partly cloudy',
+  ...FIXED_WEATHER,
   source: 'nws',
-  validAt: '2026-06-10T15:00:00Z',
   attribution: 'Weather: US National Weather Service.',
 };
 

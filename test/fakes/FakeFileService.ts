@@ -35,7 +35,7 @@ export class FakeFileService implements FileService {
     if (this.shouldFail) return { kind: 'failed' };
     if (this.pickResult.kind !== 'picked') return this.pickResult;
     const sizeBytes = Buffer.byteLength(this.pickResult.text);
-    return sizeBytes > maxSizeBytes ? { kind: 'too_large', sizeBytes } : this.pickResult;
+    return sizeBytes > maxSizeBytes ? { kind: 'too_large' } : this.pickResult;
   }
 
   async deleteStaleExports() {

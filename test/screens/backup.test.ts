@@ -23,8 +23,8 @@ async function createBackupFile() {
   await openBackupScreen();
   await tapButton('Back up now', 'Yes, it’s saved');
   screen.unmount();
-  const [{ name, text }] = device.files.textFiles;
-  return { sourceDevice: device, file: { kind: 'picked' as const, name, text } };
+  const [{ text }] = device.files.textFiles;
+  return { sourceDevice: device, file: { kind: 'picked' as const, text } };
 }
 
 async function pickBackupFile(pickResult: PickFileResult, device = createFakeDevice()) {
@@ -132,14 +132,14 @@ describe('restore', () => {
     ['newer', '{"format":"tankside-backup","version":99}', /newer version of Tankside/],
     ['sheet', '{"format":"tankside-sheet","version":1}', /Import on the Sheets tab/],
   ])('refuses a %s file and names the cause', async (_kind, text, expectedMessage) => {
-    const { device } = await pickBackupFile({ kind: 'picked', name: 'backup.json', text });
+    const { device } = await pickBackupFile({ kind: 'picked', text });
 
     expect(device.storage.writeCount).toBe(0);
     expectText('Can’t restore this file', expectedMessage);
   });
 
   it('refuses an oversized file', async () => {
-    await pickBackupFile({ kind: 'too_large', sizeBytes: 60_000_000 });
+    await pickBackupFile({ kind: 'too_large' });
 
     expectText(/larger than the 50 MB/);
   });

@@ -11,7 +11,7 @@ import { renderApp } from '../support/renderApp';
 
 async function importFile(text: string, api = new FakeApiClient()) {
   const app = await renderApp({ api });
-  app.device.files.pickResult = { kind: 'picked', name: 'sheet.json', text };
+  app.device.files.pickResult = { kind: 'picked', text };
   await openTab('Sheets');
   await tapButton('Import');
   return app;

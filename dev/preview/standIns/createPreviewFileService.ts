@@ -28,8 +28,8 @@ export function createPreviewFileService(outcome: PreviewScenario['files']): Fil
       if (outcome === 'failed') return { kind: 'failed' };
       const file = await pickFile();
       if (file === null) return { kind: 'cancelled' };
-      if (file.size > maxSizeBytes) return { kind: 'too_large', sizeBytes: file.size };
-      return { kind: 'picked', name: file.name, text: await file.text() };
+      if (file.size > maxSizeBytes) return { kind: 'too_large' };
+      return { kind: 'picked', text: await file.text() };
     },
     // The browser releases blob URLs when the page unloads.
     deleteStaleExports: async () => {},

@@ -1,15 +1,10 @@
-import { AppState } from 'react-native';
+import { createSystemService } from '../../../src/services/device/adapters/createSystemService';
 
 import type { SystemService } from '../../../src/services/device/SystemService';
 
 export function createPreviewSystemService(): SystemService {
   return {
-    subscribeToForeground(listener) {
-      const subscription = AppState.addEventListener('change', (state) => {
-        if (state === 'active') listener();
-      });
-      return () => subscription.remove();
-    },
+    subscribeToForeground: createSystemService().subscribeToForeground,
     openAppSettings: async () => window.alert('On a phone, this opens the system settings.'),
     openExactAlarmSettings: null,
     async openUrl(url) {

@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { getCatalog } from '../../services/catalog/refreshCatalog';
+import { getSearchIndex } from '../../services/catalog/search/createSearchIndex';
 import { startBackgroundTasks } from '../../services/launch';
 import { useCatalogRefresh } from '../catalog/useCatalog';
-import { getSearchIndex } from '../catalog/useProductSearch';
 import { useServices } from './contexts';
 
 export function BackgroundTasks(): null {

@@ -44,13 +44,10 @@ export function RestorePreview({ backup, onClose }: RestorePreviewProps): ReactN
   const [plan] = useState(() => planRestore(services, backup));
 
   async function startRestore(): Promise<void> {
-    if (
-      !(await runWrite(() =>
-        runWithProgress((onProgress) => restoreBackup(services, backup, onProgress)),
-      ))
-    ) {
-      return;
-    }
+    const isRestored = await runWrite(() =>
+      runWithProgress((onProgress) => restoreBackup(services, backup, onProgress)),
+    );
+    if (!isRestored) return;
     onClose();
     await showMessage({
       title: 'Backup restored',

@@ -33,11 +33,8 @@ export function useBackupActions(): BackupActions {
     if (!backup) return showMessage(READ_FAILURE_MESSAGE);
 
     for (const file of await serializeBackup(backup, { onProgress })) {
-      if (
-        !(await shareContent({ message: { subject: file.name, body: '' }, file }, 'system_sheet'))
-      ) {
-        return;
-      }
+      const message = { subject: file.name, body: '' };
+      if (!(await shareContent({ message, file }, 'system_sheet'))) return;
       // The system reports a canceled share as a success, so only the user knows.
       const isSaved = await confirmAction({
         title: 'Did you save the backup?',

@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { useForm, type DefaultValues } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import {
   buildCustomProduct,
+  createCustomProductFormValues,
   customProductFormSchema,
   deleteCustomProduct,
   generateCustomProductId,
@@ -12,8 +13,6 @@ import {
   type CustomProductFormValues,
 } from '../../services/catalog/customProducts';
 import { listIngredients } from '../../services/catalog/ingredients';
-import type { Product } from '../../services/catalog/productSchema';
-import { getDefaultRegistrationNumber } from '../../services/logs/createLog';
 import { refreshMix, replaceProduct } from '../../services/mix/mixProducts';
 import { memoizeByReference } from '../../utils/collections';
 import { useServices } from '../app/contexts';
@@ -31,24 +30,6 @@ import { useCatalog } from './useCatalog';
 
 const getIngredients = memoizeByReference(listIngredients);
 
-function createDefaultValues(
-  product: Product | undefined,
-  name = '',
-): DefaultValues<CustomProductFormValues> {
-  return {
-    name: product?.name ?? name,
-    manufacturer: product?.manufacturer ?? '',
-    category: product?.category,
-    subcategory: product?.subcategory ?? null,
-    formulation: product?.formulation,
-    physicalForm: product?.physicalForm ?? 'liquid',
-    activeIngredients: product?.activeIngredients ?? [],
-    registrationNumber: product ? getDefaultRegistrationNumber(product) : '',
-    signalWord: product?.signalWord ?? null,
-    isRestrictedUse: product?.isRestrictedUse ?? false,
-  };
-}
-
 export function CustomProductScreen({
   navigation,
   route,
@@ -65,7 +46,7 @@ export function CustomProductScreen({
   const [id] = useState(() => (isEditing ? baseProduct.id : generateCustomProductId(services)));
   const form = useForm<CustomProductFormValues>({
     resolver: zodResolver(customProductFormSchema),
-    defaultValues: createDefaultValues(baseProduct, name),
+    defaultValues: createCustomProductFormValues(baseProduct, name),
     mode: 'onChange',
   });
   const hasErrors = Object.keys(form.formState.errors).length > 0;

@@ -2,15 +2,10 @@ import type { ReactNode } from 'react';
 
 import { isCustomProduct } from '../../services/catalog/customProducts';
 import {
-  CATEGORY_LABELS,
-  formatMoaGroups,
-  formatSubcategory,
+  describeProduct,
   FORMULATION_LABELS,
   FORMULATION_SOURCE_LABELS,
 } from '../../services/catalog/productLabels';
-import type { Product } from '../../services/catalog/productSchema';
-import type { LabeledValue } from '../../utils/labeledValue';
-import { capitalizeText, joinParts } from '../../utils/text';
 import { useServices } from '../app/contexts';
 import { useCollection, useRecord } from '../app/useRecords';
 import { FavoriteButton } from '../favorites/FavoriteButton';
@@ -26,29 +21,6 @@ import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { ValueList } from '../ui/ValueList';
 import { FormulationBadge } from './FormulationBadge';
-
-function describeProduct(product: Product): LabeledValue[] {
-  const values = [
-    {
-      label: 'Category',
-      value: joinParts([
-        CATEGORY_LABELS[product.category],
-        formatSubcategory(product.subcategory ?? ''),
-      ]),
-    },
-    { label: 'Ingredients', value: capitalizeText(product.ingredientStatement) },
-    { label: 'Mode of action', value: formatMoaGroups(product) },
-    { label: 'Registration number', value: product.registrationNumbers.join(' or ') },
-    { label: 'Signal word', value: capitalizeText(product.signalWord ?? '') },
-    // The catalog may be out of date, so it never says that a product is not restricted.
-    { label: 'Restricted use', value: product.isRestrictedUse ? 'Yes' : 'See the label' },
-    {
-      label: 'Also sold as',
-      value: product.aliases.filter((alias) => alias !== product.name).join(', '),
-    },
-  ];
-  return values.filter(({ value }) => value !== '');
-}
 
 export function ProductDetailScreen({
   navigation,

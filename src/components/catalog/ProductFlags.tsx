@@ -16,7 +16,7 @@ export function formatProductFlags(product: Product): string {
   return joinParts([isCustomProduct(product) && 'Your own product', formatWarnings(product)]);
 }
 
-/** The line under a product's name that says what needs attention, if anything does. */
+/** Renders `formatProductFlags(product)`, or nothing if that is empty. */
 export function ProductFlags({ product }: { product: Product }): ReactNode {
   const text = formatProductFlags(product);
   if (text === '') return null;

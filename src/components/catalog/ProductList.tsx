@@ -1,16 +1,12 @@
 import { memo, useCallback, useMemo, type ReactNode } from 'react';
 
 import type { Product } from '../../services/catalog/productSchema';
+import type { ProductSection } from '../../services/catalog/search/listProductSections';
 import { useProductList } from '../mix/useProductList';
 import { useStackNavigation, type ProductListName } from '../navigation/routes';
 import { SectionHeader } from '../ui/Section';
 import { getSectionPosition, VirtualList } from '../ui/VirtualList';
 import { ProductRow } from './ProductRow';
-
-export interface ProductSection {
-  title?: string;
-  products: readonly Product[];
-}
 
 /** A section's title or a product. */
 type ListItem = string | Product;

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { CATEGORY_PLURAL_LABELS } from '../../services/catalog/productLabels';
 import { CATEGORIES } from '../../services/catalog/productSchema';
+import type { ProductSearch } from '../../services/catalog/search/listProductSections';
 import { useServices } from '../app/contexts';
 import { useCollection } from '../app/useRecords';
 import { ProductCounter } from '../mix/ProductCounter';
@@ -15,7 +16,7 @@ import { WrapRow } from '../ui/layout';
 import { SearchScreen, screenStyles } from '../ui/Screen';
 import { SearchField } from '../ui/SearchField';
 import { ProductList } from './ProductList';
-import { useProductSearch, type ProductSearch } from './useProductSearch';
+import { useProductSearch } from './useProductSearch';
 
 const CATEGORY_FILTERS = [...CATEGORIES, 'custom'] as const;
 const CATEGORY_FILTER_LABELS = { ...CATEGORY_PLURAL_LABELS, custom: 'My products' };
@@ -39,7 +40,7 @@ export function ProductPickerScreen({
 
   const hasFilters = category !== null || isFavoritesOnly;
   const hasResults = sections?.some(({ products }) => products.length > 0);
-  const createCustomProduct = (): void =>
+  const openCustomProductForm = (): void =>
     navigation.navigate('CustomProduct', { listName, name: typedQuery.trim() });
 
   function clearFilters(): void {
@@ -49,7 +50,7 @@ export function ProductPickerScreen({
 
   const footer = (
     <WrapRow>
-      <Button variant="secondary" label="Add own" onPress={createCustomProduct} flexGrow={1} />
+      <Button variant="secondary" label="Add own" onPress={openCustomProductForm} flexGrow={1} />
       <Button
         label={listName === 'mix' ? 'Show mixing order' : 'Done'}
         onPress={navigation.goBack}
@@ -110,7 +111,7 @@ export function ProductPickerScreen({
             variant="secondary"
             icon="plus"
             label="Add your own product"
-            onPress={createCustomProduct}
+            onPress={openCustomProductForm}
           />
         </EmptyState>
       )}

@@ -1,10 +1,16 @@
 import type { ReactNode } from 'react';
+import { getFirstError, type FormErrors } from '../../utils/formErrors';
 
 import { Text } from '../ui/Text';
 
 export const INVALID_FORM_HINT = 'Fix the field marked in red to save.';
 
-/** Says why the footer's button is disabled, since the field at fault may be out of view. */
+/** An invalid value takes priority over an empty required field. */
+export function getFormHint(errors: FormErrors, requiredErrors: FormErrors): string | undefined {
+  return getFirstError(errors) ? INVALID_FORM_HINT : getFirstError(requiredErrors);
+}
+
+/** Says why the footer's button is disabled, since the invalid field may be out of view. */
 export function FooterHint({ text }: { text: string | undefined }): ReactNode {
   if (text === undefined) return null;
   return (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { DELETED_LOG_RETENTION_DAYS } from '../../config/limits';
 import { SPACING } from '../../config/theme';
 import {
-  countRetentionDaysLeft,
+  countRemainingRetentionDays,
   listDeletedLogs,
   restoreDeletedLog,
   type DeletedLog,
@@ -49,7 +49,7 @@ function DeletedLogCard({ log }: { log: DeletedLog }): ReactNode {
         <Column>
           <SplitRow>
             <Text variant="title">{title}</Text>
-            <Badge label={`${formatCount(countRetentionDaysLeft(log), 'day')} left`} />
+            <Badge label={`${formatCount(countRemainingRetentionDays(log), 'day')} left`} />
           </SplitRow>
           <Text variant="secondary" color="textMuted">
             {joinParts([formatDate(getStartTime(log)), log.sheetCopy?.name])}
@@ -80,7 +80,7 @@ export function DeletedLogsScreen(): ReactNode {
   const { logs } = useServices();
   const { records, loadStatus } = useLogHistory();
   const deletedLogs = listDeletedLogs(records.values()).filter(
-    (log) => countRetentionDaysLeft(log) > 0,
+    (log) => countRemainingRetentionDays(log) > 0,
   );
 
   if (deletedLogs.length === 0) {

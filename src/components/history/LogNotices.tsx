@@ -10,12 +10,12 @@ import { Banner } from '../ui/Banner';
 import { Column } from '../ui/layout';
 import { useCurrentTime } from '../ui/useCurrentTime';
 
-/** The running re-entry intervals and the backup reminder. No filter hides them. */
-export const LogNotices = memo(function LogNotices({
-  summaries,
-}: {
+interface LogNoticesProps {
   summaries: readonly LogSummary[];
-}): ReactNode {
+}
+
+/** The running re-entry intervals and the backup reminder. No filter hides them. */
+export const LogNotices = memo(function LogNotices({ summaries }: LogNoticesProps): ReactNode {
   const navigation = useStackNavigation();
   const nowMs = useCurrentTime();
   const lastBackupAt = useStore(useServices().settings.state, (settings) => settings.lastBackupAt);

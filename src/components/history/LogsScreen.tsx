@@ -19,13 +19,16 @@ import { SearchField } from '../ui/SearchField';
 import { LogList } from './LogList';
 import { useLogHistory } from './useLogHistory';
 
-function SearchableLogs(listProps: {
+interface SearchableLogsProps {
   summaries: readonly LogSummary[];
   isLoading: boolean;
-}): ReactNode {
+}
+
+function SearchableLogs({ summaries, isLoading }: SearchableLogsProps): ReactNode {
   const navigation = useStackNavigation();
   const { logFilter } = useServices();
   const filter = useStore(logFilter);
+  const deferredFilter = useDeferredValue(filter);
   const filterText = describeLogFilter({ ...filter, query: '' });
   return (
     <>
@@ -54,7 +57,7 @@ function SearchableLogs(listProps: {
           </ChipGroup>
         )}
       </View>
-      <LogList {...listProps} filter={useDeferredValue(filter)} />
+      <LogList summaries={summaries} filter={deferredFilter} isLoading={isLoading} />
     </>
   );
 }

@@ -15,7 +15,7 @@ import {
 } from '../../services/loads/loadProgress';
 import type { LoadProgress } from '../../services/loads/loadProgressSchema';
 import { saveLoadProgress } from '../../services/loads/saveLoadProgress';
-import { getOrderTitle } from '../../services/mix/mixLabels';
+import { CUSTOM_ORDER_TITLE } from '../../services/mix/mixLabels';
 import { isCustomOrder } from '../../services/mix/mixProducts';
 import { calculateJob } from '../../services/sheets/calculateSheet';
 import { describeCoveredJob, NOTHING_TO_MIX_TITLE } from '../../services/sheets/describeSheet';
@@ -151,7 +151,7 @@ function LoadChecklist({ checklist }: { checklist: Checklist }): ReactNode {
         {isStartOfLoad && <PrecautionBanners products={products} />}
         {isCustomOrder(products) && (
           <Text variant="overline" color="textMuted">
-            {getOrderTitle(products)}
+            {CUSTOM_ORDER_TITLE}
           </Text>
         )}
         <StepList steps={steps.slice(0, completedStepCount)} isCompleted />

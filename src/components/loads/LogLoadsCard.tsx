@@ -5,6 +5,7 @@ import {
   countAllLoads,
   countMixedLoads,
 } from '../../services/loads/loadProgress';
+import { getProgressSource } from '../../services/loads/saveLoadProgress';
 import type { Log } from '../../services/logs/logSchema';
 import { AREA, formatQuantity } from '../../utils/quantities';
 import { formatCount, formatInteger, joinParts } from '../../utils/text';
@@ -12,7 +13,7 @@ import { useFormatOptions } from '../app/useFormatOptions';
 import { useStackNavigation } from '../navigation/routes';
 import { ListCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
-import { getProgressSource, useLoadProgress } from './useLoadProgress';
+import { useLoadProgress } from './useLoadProgress';
 
 export function LogLoadsCard({ log }: { log: Log }): ReactNode {
   const navigation = useStackNavigation();

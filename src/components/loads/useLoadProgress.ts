@@ -2,7 +2,6 @@ import { haveSameAmounts, reconcileProgress } from '../../services/loads/loadPro
 import type { LoadProgress } from '../../services/loads/loadProgressSchema';
 import type { ProgressOwner } from '../../services/loads/saveLoadProgress';
 import { getLogPlan } from '../../services/logs/createLog';
-import type { Log } from '../../services/logs/logSchema';
 import type { SheetPlan } from '../../services/sheets/sheetSchema';
 import { useServices } from '../app/contexts';
 import { useRecord } from '../app/useRecords';
@@ -20,11 +19,6 @@ export interface Checklist {
 interface ChecklistState {
   checklist: Checklist | null;
   isLoading: boolean;
-}
-
-/** A draft has not taken over its sheet's progress yet. */
-export function getProgressSource({ id, status, mixSheetId }: Log): ProgressOwner {
-  return status === 'draft' && mixSheetId ? { kind: 'sheet', id: mixSheetId } : { kind: 'log', id };
 }
 
 /** Resolves a sheet or log to its one progress record: that of the active log, if it has one. */

@@ -13,10 +13,14 @@ import { LocationCard } from './LocationCard';
 
 type LocationProblem = Exclude<LocationStatus, 'located' | 'locating'> | 'approximate';
 
-const PROBLEMS: Record<
-  LocationProblem,
-  { title: string; message: string; isSystemSetting?: boolean }
-> = {
+interface ProblemBanner {
+  title: string;
+  message: string;
+  /** True if the user resolves it in the system settings. */
+  isSystemSetting?: boolean;
+}
+
+const PROBLEM_BANNERS: Record<LocationProblem, ProblemBanner> = {
   denied: {
     title: 'Tankside can’t use your location',
     message: 'This log is kept without coordinates.',
@@ -79,7 +83,7 @@ export const LiveLocation = memo(function LiveLocation({
   }
 
   const problemName = getProblem();
-  const problem = problemName && PROBLEMS[problemName];
+  const problem = problemName && PROBLEM_BANNERS[problemName];
   const settingsAction = {
     label: 'Open location settings',
     onPress: (): void => void services.device.system.openAppSettings(),

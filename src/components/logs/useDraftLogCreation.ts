@@ -1,4 +1,5 @@
 import { createDraftLog } from '../../services/logs/createLog';
+import type { Log } from '../../services/logs/logSchema';
 import type { Sheet } from '../../services/sheets/sheetSchema';
 import { useServices } from '../app/contexts';
 import { useWrite } from '../app/useWrite';
@@ -12,12 +13,17 @@ export function useDraftLogCreation(): (sheet: Sheet | null) => Promise<string |
   const runWrite = useWrite();
   const ensureNoActiveLog = useActiveLogPrompt();
 
-  return async (sheet) => {
-    // A sheet that was opened from a draft leads back to that draft.
+  /** The draft for `sheetId` whose screen is lower in the stack, if there is one. */
+  function findOpenDraft(sheetId: string): Log | undefined {
     const params = navigation.getState().routes.find(({ name }) => name === 'Log')?.params;
-    const openLog =
-      params && 'logId' in params ? logs.state.getState().records.get(params.logId) : undefined;
-    if (openLog?.status === 'draft' && openLog.mixSheetId === sheet?.id) return openLog.id;
+    if (!params || !('logId' in params)) return undefined;
+    const log = logs.state.getState().records.get(params.logId);
+    return log?.status === 'draft' && log.mixSheetId === sheetId ? log : undefined;
+  }
+
+  return async (sheet) => {
+    const openDraft = sheet && findOpenDraft(sheet.id);
+    if (openDraft) return openDraft.id;
 
     if (!(await ensureNoActiveLog())) return null;
     const log = createDraftLog(device.generateId(), device.region.getTimeZone(), sheet);

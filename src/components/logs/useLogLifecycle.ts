@@ -1,4 +1,5 @@
 import { countMixedLoads, haveSameMix } from '../../services/loads/loadProgress';
+import { getProgressSource } from '../../services/loads/saveLoadProgress';
 import { finishLog, startLog } from '../../services/logs/logLifecycle';
 import type { Log } from '../../services/logs/logSchema';
 import { formatRate } from '../../services/sheets/rates';
@@ -10,7 +11,7 @@ import { createTimestamp } from '../../utils/timestamps';
 import { useServices } from '../app/contexts';
 import { useFormatOptions } from '../app/useFormatOptions';
 import { useWrite } from '../app/useWrite';
-import { getProgressSource, useLoadProgress } from '../loads/useLoadProgress';
+import { useLoadProgress, type Checklist } from '../loads/useLoadProgress';
 import { useStackNavigation } from '../navigation/routes';
 import { useDialogs } from '../ui/DialogProvider';
 import { useActiveLogPrompt } from './useActiveLogPrompt';
@@ -34,28 +35,27 @@ export function useLogLifecycle(log: Log): LogLifecycle {
   const { confirmAction, selectOption } = useDialogs();
   const { checklist } = useLoadProgress(getProgressSource(log));
 
+  function selectPlan({ progress, latestPlan }: Checklist): Promise<SheetPlan | undefined> {
+    return selectOption({
+      title: 'Which mix are you spraying?',
+      message: 'The sheet changed after loading began. The record keeps the one you choose.',
+      options: [
+        { value: progress.plan, title: 'As loaded', subtitle: describeMix(progress.plan, options) },
+        {
+          value: latestPlan,
+          title: 'As on the sheet now',
+          subtitle: describeMix(latestPlan, options),
+        },
+      ],
+    });
+  }
+
   async function startSpraying(): Promise<void> {
     if (!(await ensureNoActiveLog())) return;
 
     let plan: SheetPlan | undefined;
     if (checklist && !haveSameMix(checklist.progress.plan, checklist.latestPlan)) {
-      const { progress, latestPlan } = checklist;
-      plan = await selectOption({
-        title: 'Which mix are you spraying?',
-        message: 'The sheet changed after loading began. The record keeps the one you choose.',
-        options: [
-          {
-            value: progress.plan,
-            title: 'As loaded',
-            subtitle: describeMix(progress.plan, options),
-          },
-          {
-            value: latestPlan,
-            title: 'As on the sheet now',
-            subtitle: describeMix(latestPlan, options),
-          },
-        ],
-      });
+      plan = await selectPlan(checklist);
       if (!plan) return;
     }
     await runWrite(() => startLog(services, log.id, plan));

@@ -18,15 +18,18 @@ export const SEVERITY_TONES: Record<Severity, BannerTone> = {
   info: 'neutral',
 };
 
+interface PrecautionBannersProps {
+  products: readonly Product[];
+}
+
 /** Compares `products` by value, because a form copies them on each keystroke. */
 export const PrecautionBanners = memo(function PrecautionBanners({
   products,
-}: {
-  products: readonly Product[];
-}): ReactNode {
+}: PrecautionBannersProps): ReactNode {
   const navigation = useStackNavigation();
   const matches = findCurrentPrecautions(products, useCatalog());
   const [areNotesExpanded, setAreNotesExpanded] = useState(false);
+  const warnings = matches.filter(({ precaution }) => precaution.severity !== 'info');
   const notes = matches.filter(({ precaution }) => precaution.severity === 'info');
   if (matches.length === 0) return null;
 
@@ -45,7 +48,7 @@ export const PrecautionBanners = memo(function PrecautionBanners({
 
   return (
     <Column gap="sm">
-      {matches.filter((match) => !notes.includes(match)).map(renderMatch)}
+      {warnings.map(renderMatch)}
       {notes.length > 0 && (
         <Banner
           tone="neutral"

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 
 import { describeIntervalEnds, describeQuantityDetail } from '../../services/logs/describeLog';
 import { QUANTITY_DETAILS } from '../../services/logs/logFields';
-import type { Log, LogDetails } from '../../services/logs/logSchema';
+import type { LogDetails } from '../../services/logs/logSchema';
 import { findIntervalSource } from '../../services/logs/recordSuggestions';
 import { listProducts } from '../../services/sheets/sheetSchema';
+import type { FormatOptions } from '../../utils/FormatOptions';
 import { createQuantityInput } from '../../utils/quantityInput';
 import { joinParts } from '../../utils/text';
 import { useFormatOptions } from '../app/useFormatOptions';
@@ -14,11 +15,16 @@ import { Grid } from '../ui/layout';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { ValueList } from '../ui/ValueList';
-import type { RecordForm } from './useRecordForm';
+import type { LogFormProps } from './useRecordForm';
 
 const INTERVAL_NAMES = ['reentryIntervalHours', 'preharvestIntervalDays'] as const;
 
-export function IntervalFields({ log, form }: { log: Log; form: RecordForm }): ReactNode {
+function formatIntervals(details: LogDetails, options: FormatOptions): string {
+  const texts = INTERVAL_NAMES.map((name) => describeQuantityDetail(details, name, options).value);
+  return joinParts(texts, ', ');
+}
+
+export function IntervalFields({ log, form }: LogFormProps): ReactNode {
   const options = useFormatOptions();
   const { values, errors, content, setValue } = form;
   const areEmpty = INTERVAL_NAMES.every((name) => values[name].text === '');
@@ -53,10 +59,7 @@ export function IntervalFields({ log, form }: { log: Log; form: RecordForm }): R
         <ChipGroup>
           <Chip
             icon="history"
-            label={`Last used: ${joinParts(
-              INTERVAL_NAMES.map((name) => describeQuantityDetail(source, name, options).value),
-              ', ',
-            )}`}
+            label={`Last used: ${formatIntervals(source, options)}`}
             onPress={() => copyIntervals(source)}
           />
         </ChipGroup>

@@ -1,18 +1,16 @@
 import type { ReactNode } from 'react';
 
-import { lacksRegistrationNumber } from '../../services/logs/listMissingDetails';
 import {
   QUANTITY_DETAILS,
   type QuantityDetailName,
   type TextDetailName,
 } from '../../services/logs/logFields';
-import type { Log } from '../../services/logs/logSchema';
 import { calculateDurationSec } from '../../services/logs/logTimes';
+import { suggestArea } from '../../services/logs/recordSuggestions';
 import { savePastLog, saveRecordContent } from '../../services/logs/saveRecordContent';
 import { PROFILE_FIELD_NAMES } from '../../services/settings/profileSchema';
 import { formatDuration } from '../../utils/formatDuration';
 import { getFirstError } from '../../utils/formErrors';
-import { formatCount } from '../../utils/text';
 import { useServices } from '../app/contexts';
 import { useFormatOptions } from '../app/useFormatOptions';
 import { useWrite } from '../app/useWrite';
@@ -28,7 +26,8 @@ import { Section } from '../ui/Section';
 import { useExclusiveAction } from '../ui/useExclusiveAction';
 import { DetailTextField } from './DetailTextField';
 import { IntervalFields } from './IntervalFields';
-import { LineTotals, RecordLineFields, RegistrationField } from './RecordLineFields';
+import { LineTotals } from './LineTotals';
+import { MissingRegistrationFields, RecordLineFields } from './RecordLineFields';
 import { SegmentFields } from './SegmentFields';
 import { useRecordForm } from './useRecordForm';
 
@@ -39,18 +38,6 @@ const SITE_FIELD_NAMES = [
   'customerName',
   'customerAddress',
 ] as const;
-
-function suggestArea({ mixedLoads, sheetCopy }: Log): { areaAc: string; hint: string } | null {
-  if (mixedLoads) {
-    return {
-      areaAc: mixedLoads.areaAc,
-      hint: `From the ${formatCount(mixedLoads.loadCount, 'load')} you mixed. The totals follow it.`,
-    };
-  }
-  return (
-    sheetCopy && { areaAc: sheetCopy.fieldSizeAc, hint: 'From the sheet. The totals follow it.' }
-  );
-}
 
 export function RecordFormScreen({ navigation, route }: ScreenProps<'RecordForm'>): ReactNode {
   const { log, mode } = route.params;
@@ -108,24 +95,6 @@ export function RecordFormScreen({ navigation, route }: ScreenProps<'RecordForm'
     );
   }
 
-  function renderMissingRegistrationFields(): ReactNode {
-    return log.lines.map((line, index) => {
-      const input = values.lines[index];
-      return (
-        input &&
-        lacksRegistrationNumber(line) && (
-          <RegistrationField
-            key={line.product.id}
-            index={index}
-            input={input}
-            errors={errors}
-            setValue={setValue}
-          />
-        )
-      );
-    });
-  }
-
   const footer = (
     <>
       <FooterHint text={hasErrors ? INVALID_FORM_HINT : undefined} />
@@ -158,7 +127,7 @@ export function RecordFormScreen({ navigation, route }: ScreenProps<'RecordForm'
       {(!isFinishing || !log.sheetCopy) && renderQuantityField('sprayVolumeGpa')}
       <LineTotals form={form} />
       {isFinishing && log.sheetCopy ? (
-        renderMissingRegistrationFields()
+        <MissingRegistrationFields log={log} form={form} />
       ) : (
         <RecordLineFields form={form} />
       )}

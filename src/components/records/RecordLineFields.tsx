@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
+import { lacksRegistrationNumber } from '../../services/logs/listMissingDetails';
 
-import { describeLogLine } from '../../services/logs/describeLog';
 import { createEmptyLineInput, type RecordLineInput } from '../../services/logs/recordForm';
 import { alignLinesWithProducts } from '../../services/sheets/sheetFormValues';
 import { listProducts } from '../../services/sheets/sheetSchema';
@@ -14,15 +14,14 @@ import { Chip, ChipGroup } from '../ui/Chip';
 import { Column } from '../ui/layout';
 import { Section } from '../ui/Section';
 import { TextField } from '../ui/TextField';
-import { ValueList } from '../ui/ValueList';
-import type { RecordForm } from './useRecordForm';
+import type { LogFormProps, RecordForm, RecordFormProps } from './useRecordForm';
 
 interface LineFieldProps extends Pick<RecordForm, 'setValue' | 'errors'> {
   index: number;
   input: RecordLineInput;
 }
 
-export function RegistrationField({
+function RegistrationField({
   index,
   input: { product, registrationNumber },
   errors,
@@ -70,9 +69,7 @@ const LineCard = memo(function LineCard(props: LineFieldProps): ReactNode {
 
 export function RecordLineFields({
   form: { values, errors, setValue },
-}: {
-  form: RecordForm;
-}): ReactNode {
+}: RecordFormProps): ReactNode {
   const options = useFormatOptions();
   const editProducts = useFormProducts((products) => {
     setValue(
@@ -103,18 +100,22 @@ export function RecordLineFields({
   );
 }
 
-/** The total of each product for the area as typed. */
-export function LineTotals({ form: { content } }: { form: RecordForm }): ReactNode {
-  const options = useFormatOptions();
-  const totals = content.lines.flatMap((line) => {
-    const { total } = describeLogLine(line, content.details, options);
-    return total ? { label: line.product.name, value: total.compoundText ?? total.text } : [];
+/** A field for each line of `log` that had no registration number when the form opened. */
+export function MissingRegistrationFields({
+  log,
+  form: { values, errors, setValue },
+}: LogFormProps): ReactNode {
+  return log.lines.map((line, index) => {
+    const input = values.lines[index];
+    if (!input || !lacksRegistrationNumber(line)) return null;
+    return (
+      <RegistrationField
+        key={line.product.id}
+        index={index}
+        input={input}
+        errors={errors}
+        setValue={setValue}
+      />
+    );
   });
-  return (
-    totals.length > 0 && (
-      <Section title="Totals applied">
-        <ValueList items={totals} />
-      </Section>
-    )
-  );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { describeLogLine } from '../../services/logs/describeLog';
 import { lacksRegistrationNumber } from '../../services/logs/listMissingDetails';
 import type { Log } from '../../services/logs/logSchema';
+import { CUSTOM_ORDER_TITLE } from '../../services/mix/mixLabels';
 import { isCustomOrder } from '../../services/mix/mixProducts';
 import { listProducts } from '../../services/sheets/sheetSchema';
 import { capitalizeText } from '../../utils/text';
@@ -19,7 +20,7 @@ export function RecordProducts({ log }: { log: Log }): ReactNode {
   return (
     <Section
       title="Products"
-      detail={isCustomOrder(listProducts(log.lines)) ? 'Custom order' : undefined}
+      detail={isCustomOrder(listProducts(log.lines)) ? CUSTOM_ORDER_TITLE : undefined}
     >
       {log.lines.length === 0 && <ValueList items={[{ label: 'Products applied', value: null }]} />}
       {log.lines.map((line, index) => {

@@ -22,6 +22,15 @@ export interface RecordForm extends LiveForm<RecordFormValues> {
   suggestionSources: readonly Log[];
 }
 
+export interface RecordFormProps {
+  form: RecordForm;
+}
+
+export interface LogFormProps extends RecordFormProps {
+  /** The log as it was when the form opened. */
+  log: Log;
+}
+
 /** `initialAreaAc` prefills the area treated; it reaches the record only if the form is saved. */
 export function useRecordForm(log: Log, initialAreaAc: string | null): RecordForm {
   const options = useFormatOptions();

@@ -5,12 +5,12 @@ import { Button } from '../ui/Button';
 import { WrapRow } from '../ui/layout';
 import { useExclusiveAction } from '../ui/useExclusiveAction';
 
-/** Both buttons stay disabled while a share is open, since Android rejects a second one. */
-export function ShareButtons({
-  onShare,
-}: {
+interface ShareButtonsProps {
   onShare(destination: ShareDestination): Promise<unknown>;
-}): ReactNode {
+}
+
+/** Both buttons stay disabled while a share is open, since Android rejects a second one. */
+export function ShareButtons({ onShare }: ShareButtonsProps): ReactNode {
   const { isRunning, runAction } = useExclusiveAction();
   return (
     <WrapRow>

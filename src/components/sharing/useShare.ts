@@ -17,11 +17,10 @@ const FAILURE_MESSAGES = {
   },
 };
 
+type Share = (content: ShareContent, destination: ShareDestination) => Promise<boolean>;
+
 /** Returns a function that shares content, reports a failure, and resolves true on success. */
-export function useShare(): (
-  content: ShareContent,
-  destination: ShareDestination,
-) => Promise<boolean> {
+export function useShare(): Share {
   const { device } = useServices();
   const { showMessage } = useDialogs();
   return async (content, destination) => {

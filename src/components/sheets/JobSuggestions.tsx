@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { SheetHistory } from '../../services/sheets/sheetHistory';
 import { SHEET_RANGES, type SheetQuantityName } from '../../services/sheets/sheetRanges';
 import type { Sheet } from '../../services/sheets/sheetSchema';
+import type { FormatOptions } from '../../utils/FormatOptions';
 import { AREA, formatQuantity, VOLUME, VOLUME_PER_AREA } from '../../utils/quantities';
 import { createQuantityInput } from '../../utils/quantityInput';
 import { useFormatOptions } from '../app/useFormatOptions';
@@ -11,6 +12,12 @@ import { Column } from '../ui/layout';
 import type { SheetForm } from './useSheetForm';
 
 const MAX_FIELD_SUGGESTION_COUNT = 12;
+
+/** "15 gal/ac, 600 gal tank" */
+function formatSprayer({ sprayVolumeGpa, tankSizeGal }: Sheet, options: FormatOptions): string {
+  const sprayVolume = formatQuantity(sprayVolumeGpa, VOLUME_PER_AREA, options);
+  return `${sprayVolume}, ${formatQuantity(tankSizeGal, VOLUME, options)} tank`;
+}
 
 interface JobSuggestionsProps {
   form: SheetForm;
@@ -61,7 +68,7 @@ export function JobSuggestions({
         <ChipGroup>
           <Chip
             icon="history"
-            label={`Last used: ${formatQuantity(lastSheet.sprayVolumeGpa, VOLUME_PER_AREA, options)}, ${formatQuantity(lastSheet.tankSizeGal, VOLUME, options)} tank`}
+            label={`Last used: ${formatSprayer(lastSheet, options)}`}
             onPress={() => copyQuantities(lastSheet, ['sprayVolumeGpa', 'tankSizeGal'])}
           />
         </ChipGroup>

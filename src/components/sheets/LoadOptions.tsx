@@ -52,11 +52,11 @@ const ContainerSizeField = memo(function ContainerSizeField({
   );
 }, isEqual);
 
-export function LoadOptions({
-  form: { values, errors, setValue },
-}: {
+interface LoadOptionsProps {
   form: SheetForm;
-}): ReactNode {
+}
+
+export function LoadOptions({ form: { values, errors, setValue } }: LoadOptionsProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const containerErrors = values.lines.map(
     (_, index) => errors[`lines.${index}.containerSizeText`],

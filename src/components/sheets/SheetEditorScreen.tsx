@@ -4,11 +4,10 @@ import useLatestCallback from 'use-latest-callback';
 import { duplicateSheet, type SheetDraft } from '../../services/sheets/sheetFormValues';
 import { getSheetHistory } from '../../services/sheets/sheetHistory';
 import { listProducts, type Sheet } from '../../services/sheets/sheetSchema';
-import { getFirstError } from '../../utils/formErrors';
 import { useServices } from '../app/contexts';
 import { RecordFallback } from '../app/RecordFallback';
 import { useCollection, useRecord } from '../app/useRecords';
-import { FooterHint, INVALID_FORM_HINT } from '../forms/FooterHint';
+import { FooterHint, getFormHint } from '../forms/FooterHint';
 import { useUnsavedChangesGuard } from '../forms/useUnsavedChangesGuard';
 import { LoadTankButton } from '../loads/LoadTankButton';
 import { useActiveLog } from '../logs/useActiveLog';
@@ -43,7 +42,7 @@ function SheetEditor({ sheetId, draft, isSaved }: SheetEditorProps): ReactNode {
   const services = useServices();
   const history = getSheetHistory(useCollection(services.sheets).records);
   const activeLog = useActiveLog();
-  const createDraftLog = useDraftLogCreation();
+  const saveDraftLog = useDraftLogCreation();
   const openNewSheet = useOpenNewSheet();
   const savePlan = useSaveSheet(sheetId, draft.lines);
   const { runAction } = useExclusiveAction();
@@ -56,7 +55,7 @@ function SheetEditor({ sheetId, draft, isSaved }: SheetEditorProps): ReactNode {
   const disableGuard = useUnsavedChangesGuard(form.isDirty);
 
   /** Every action works on the saved sheet, so what is shared or loaded is what is on screen. */
-  function saveAndRun(action?: (sheet: Sheet) => unknown): void {
+  function runWithSavedSheet(action?: (sheet: Sheet) => unknown): void {
     void runAction(async () => {
       if (needsSaving) {
         if (!plan || !(await savePlan(plan))) return;
@@ -68,7 +67,7 @@ function SheetEditor({ sheetId, draft, isSaved }: SheetEditorProps): ReactNode {
   }
 
   async function openLog(sheet: Sheet): Promise<void> {
-    const logId = hasActiveLog ? activeLog.id : await createDraftLog(sheet);
+    const logId = hasActiveLog ? activeLog.id : await saveDraftLog(sheet);
     if (logId === null) return;
     disableGuard();
     navigation.popTo('Log', { logId });
@@ -77,7 +76,7 @@ function SheetEditor({ sheetId, draft, isSaved }: SheetEditorProps): ReactNode {
   const openChecklist = (): void =>
     navigation.navigate('LoadChecklist', { source: { kind: 'sheet', id: sheetId } });
   const shareSheet = useLatestCallback(() =>
-    saveAndRun(() => navigation.navigate('ShareSheet', { sheetId })),
+    runWithSavedSheet(() => navigation.navigate('ShareSheet', { sheetId })),
   );
   const shareButton = useMemo(
     () => (
@@ -94,23 +93,21 @@ function SheetEditor({ sheetId, draft, isSaved }: SheetEditorProps): ReactNode {
 
   const footer = (
     <>
-      <FooterHint
-        text={getFirstError(form.errors) ? INVALID_FORM_HINT : getFirstError(form.requiredErrors)}
-      />
+      <FooterHint text={getFormHint(form.errors, form.requiredErrors)} />
       <WrapRow>
         <Button
           variant="secondary"
           label={needsSaving ? 'Save' : 'Saved'}
           isDisabled={!isValid || !needsSaving}
           flexGrow={1}
-          onPress={() => saveAndRun()}
+          onPress={() => runWithSavedSheet()}
         />
         <Button
           icon="play"
           label={hasActiveLog ? 'Open Spray Log' : 'Start Spray Log'}
           isDisabled={!isValid}
           flexGrow={2}
-          onPress={() => saveAndRun(openLog)}
+          onPress={() => runWithSavedSheet(openLog)}
         />
       </WrapRow>
     </>
@@ -125,7 +122,7 @@ function SheetEditor({ sheetId, draft, isSaved }: SheetEditorProps): ReactNode {
         <LoadTankButton
           sheetId={sheetId}
           isDisabled={!isValid}
-          onPress={() => saveAndRun(openChecklist)}
+          onPress={() => runWithSavedSheet(openChecklist)}
         />
       </JobSummary>
       <PrecautionBanners products={listProducts(values.lines)} />
@@ -138,7 +135,7 @@ function SheetEditor({ sheetId, draft, isSaved }: SheetEditorProps): ReactNode {
           icon="content-copy"
           label="Use again"
           isDisabled={!isValid}
-          onPress={() => saveAndRun((sheet) => openNewSheet(duplicateSheet(sheet)))}
+          onPress={() => runWithSavedSheet((sheet) => openNewSheet(duplicateSheet(sheet)))}
         />
       )}
     </FormScreen>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { getOrderTitle } from '../../services/mix/mixLabels';
+import { CUSTOM_ORDER_TITLE } from '../../services/mix/mixLabels';
 import { isCustomOrder } from '../../services/mix/mixProducts';
 import {
   alignLinesWithProducts,
@@ -15,13 +15,12 @@ import { Section } from '../ui/Section';
 import { SheetLineCard } from './SheetLineCard';
 import type { SheetForm } from './useSheetForm';
 
-export function SheetLines({
-  form,
-  history,
-}: {
+interface SheetLinesProps {
   form: SheetForm;
   history: SheetHistory;
-}): ReactNode {
+}
+
+export function SheetLines({ form, history }: SheetLinesProps): ReactNode {
   const options = useFormatOptions();
   const inputs = form.values.lines;
   const products = listProducts(inputs);
@@ -37,7 +36,7 @@ export function SheetLines({
 
   return (
     <Section
-      title={isCustomOrder(products) ? getOrderTitle(products) : 'Rates and amounts'}
+      title={isCustomOrder(products) ? CUSTOM_ORDER_TITLE : 'Rates and amounts'}
       action={{ label: 'Edit products', onPress: () => editProducts(products) }}
     >
       {inputs.map((input, index) => (

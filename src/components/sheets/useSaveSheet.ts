@@ -54,12 +54,14 @@ export function useSaveSheet(
     });
   }
 
-  return async (plan) =>
-    (await confirmRates(plan)) &&
-    (await confirmHazards({
+  return async (plan) => {
+    if (!(await confirmRates(plan))) return false;
+    const areHazardsConfirmed = await confirmHazards({
       products: listProducts(plan.lines),
       confirmedProducts: listProducts(confirmedLines),
       confirmLabel: 'Save anyway',
-    })) &&
-    runWrite(() => saveSheet(services, sheetId, plan));
+    });
+    if (!areHazardsConfirmed) return false;
+    return runWrite(() => saveSheet(services, sheetId, plan));
+  };
 }

@@ -5,7 +5,7 @@ import type { ColorName } from '../../config/theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface IconButtonProps extends TouchableProps {
+interface IconButtonProps extends Omit<TouchableProps, 'style'> {
   icon: IconName;
   accessibilityLabel: string;
   color?: ColorName;
@@ -17,11 +17,10 @@ export function IconButton({
   accessibilityLabel,
   color,
   size,
-  style,
   ...props
 }: IconButtonProps): ReactNode {
   return (
-    <Touchable aria-label={accessibilityLabel} style={[styles.button, style]} {...props}>
+    <Touchable aria-label={accessibilityLabel} style={styles.button} {...props}>
       <Icon name={icon} color={color} size={size} />
     </Touchable>
   );

@@ -11,7 +11,6 @@ export interface TextButtonProps {
   onPress(): void;
   icon?: IconName;
   color?: ColorName;
-  accessibilityLabel?: string;
 }
 
 /** A button without padding, so that its label aligns with the surrounding text. */
@@ -20,10 +19,9 @@ export function TextButton({
   onPress,
   icon,
   color = 'primary',
-  accessibilityLabel,
 }: TextButtonProps): ReactNode {
   return (
-    <Touchable aria-label={accessibilityLabel ?? label} onPress={onPress} style={styles.button}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
       {icon && <Icon name={icon} color={color} size={20} />}
       <Text variant="bodyStrong" color={color}>
         {label}

@@ -12,7 +12,7 @@ const CONTENT_STYLE = {
 // FlashList's default keeps the visible rows in place, which hides a row inserted above them.
 const SCROLL_ANCHORING = { disabled: true };
 
-/** Says whether the row at `index` starts or ends a run of rows between headers. */
+/** Returns whether the row at `index` starts or ends a run of rows between headers. */
 export function getSectionPosition<T>(
   items: readonly T[],
   index: number,

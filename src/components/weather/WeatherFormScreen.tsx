@@ -6,12 +6,11 @@ import { updateLog } from '../../services/logs/updateLog';
 import { formatDriftCaution } from '../../services/weather/describeWeather';
 import { createWeatherFormValues, parseWeatherForm } from '../../services/weather/parseWeatherForm';
 import { WEATHER_RANGES } from '../../services/weather/weatherSchema';
-import { getFirstError } from '../../utils/formErrors';
 import { createTimestamp } from '../../utils/timestamps';
 import { useServices } from '../app/contexts';
 import { useFormatOptions } from '../app/useFormatOptions';
 import { useWrite } from '../app/useWrite';
-import { FooterHint, INVALID_FORM_HINT } from '../forms/FooterHint';
+import { FooterHint, getFormHint } from '../forms/FooterHint';
 import { LogTimeField } from '../forms/LogTimeField';
 import { QuantityField } from '../forms/QuantityField';
 import { useLiveForm } from '../forms/useLiveForm';
@@ -47,13 +46,10 @@ export function WeatherFormScreen({ navigation, route }: ScreenProps<'WeatherFor
   async function saveWeather(): Promise<void> {
     if (!weather) return;
     const snapshot = { ...weather, id: services.device.generateId() };
-    if (
-      !(await runWrite(() =>
-        updateLog(services, log.id, (currentLog) => addWeatherSnapshot(currentLog, snapshot)),
-      ))
-    ) {
-      return;
-    }
+    const isSaved = await runWrite(() =>
+      updateLog(services, log.id, (currentLog) => addWeatherSnapshot(currentLog, snapshot)),
+    );
+    if (!isSaved) return;
     disableGuard();
     navigation.goBack();
   }
@@ -81,9 +77,7 @@ export function WeatherFormScreen({ navigation, route }: ScreenProps<'WeatherFor
 
   const footer = (
     <>
-      <FooterHint
-        text={getFirstError(errors) ? INVALID_FORM_HINT : getFirstError(requiredErrors)}
-      />
+      <FooterHint text={getFormHint(errors, requiredErrors)} />
       <Button label="Save weather" isDisabled={!weather} onPress={() => runAction(saveWeather)} />
     </>
   );

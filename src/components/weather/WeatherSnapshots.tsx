@@ -24,13 +24,12 @@ import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 import { WindDial } from './WindDial';
 
-function SnapshotView({
-  logId,
-  snapshot,
-}: {
+interface SnapshotViewProps {
   logId: string;
   snapshot: WeatherSnapshot;
-}): ReactNode {
+}
+
+const SnapshotView = memo(function SnapshotView({ logId, snapshot }: SnapshotViewProps): ReactNode {
   const services = useServices();
   const options = useFormatOptions();
   const runWrite = useWrite();
@@ -81,9 +80,7 @@ function SnapshotView({
       </Row>
     </Column>
   );
-}
-
-const MemoizedSnapshotView = memo(SnapshotView);
+});
 
 /** Newest first. While a log is unfinished, earlier snapshots are collapsed. */
 export function WeatherSnapshots({ log }: { log: Log }): ReactNode {
@@ -95,7 +92,7 @@ export function WeatherSnapshots({ log }: { log: Log }): ReactNode {
   return (
     <Column gap={isExpanded ? 'lg' : undefined}>
       {visibleSnapshots.map((snapshot) => (
-        <MemoizedSnapshotView key={snapshot.id} logId={log.id} snapshot={snapshot} />
+        <SnapshotView key={snapshot.id} logId={log.id} snapshot={snapshot} />
       ))}
       {hiddenCount > 0 && (
         <TextButton

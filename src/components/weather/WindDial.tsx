@@ -5,12 +5,12 @@ import { FONTS } from '../../config/theme';
 import type { WeatherValues } from '../../services/weather/weatherSchema';
 import { useTheme } from '../ui/useTheme';
 
-/** The arrow points downwind, the way that spray would drift. Without a direction it is a ring. */
-export function WindDial({
-  weather: { windSpeedMph, windDirDeg },
-}: {
+interface WindDialProps {
   weather: WeatherValues;
-}): ReactNode {
+}
+
+/** The arrow points downwind, the way that spray would drift. Without a direction it is a ring. */
+export function WindDial({ weather: { windSpeedMph, windDirDeg } }: WindDialProps): ReactNode {
   const { colors } = useTheme();
   return (
     <Svg aria-hidden width={72} height={72} viewBox="0 0 72 72">

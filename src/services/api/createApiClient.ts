@@ -14,7 +14,7 @@ import type { components } from './schema.generated';
 type Schemas = components['schemas'];
 
 /** `rejected` is permanent; `unavailable` covers every failure that a retry may resolve. */
-export type ApiFailure = { kind: 'rejected' } | { kind: 'unavailable' };
+type ApiFailure = { kind: 'rejected' } | { kind: 'unavailable' };
 export type ApiResult<T> = { kind: 'success'; data: T } | ApiFailure;
 
 export interface ApiClient {

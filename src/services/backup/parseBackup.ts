@@ -7,7 +7,7 @@ import { sheetSchema, type Sheet } from '../sheets/sheetSchema';
 import { backupSchema, type Backup } from './backupSchema';
 import {
   BACKUP_FILE_HEADER,
-  createDamagedResult,
+  createCorruptFileResult,
   describeSchemaError,
   parseTransferFile,
   type ImportResult,
@@ -57,7 +57,7 @@ async function parseRecords<T extends { id: string }>(
     onProgress,
   );
   return firstError
-    ? createDamagedResult(firstError)
+    ? createCorruptFileResult(firstError)
     : { kind: 'valid', value: [...recordsById.values()] };
 }
 
@@ -71,12 +71,12 @@ export async function parseBackup(
   if (file.kind === 'invalid') return file;
 
   const mixError = findProductError(file.value.mix);
-  if (mixError) return createDamagedResult(`The current mix: ${mixError}`);
+  if (mixError) return createCorruptFileResult(`The current mix: ${mixError}`);
 
   const progressError = file.value.loadProgress
     .map(({ progress }) => findProgressError(progress, options))
     .find(Boolean);
-  if (progressError) return createDamagedResult(`A load in progress: ${progressError}`);
+  if (progressError) return createCorruptFileResult(`A load in progress: ${progressError}`);
 
   const sheets = await parseRecords<Sheet>(
     file.value.sheets,

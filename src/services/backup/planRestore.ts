@@ -73,7 +73,7 @@ export function planRestore(services: Services, backup: Backup): RestorePlan {
     customProducts: planMerge(services.customProducts, backup.customProducts),
     favorites: planMerge(services.favorites, backup.favorites),
     feedbackReports: planMerge(services.feedbackReports, backup.feedbackReports),
-    // For a sheet that the phone already has, its own progress, or lack of it, is the true one.
+    // For a sheet that the phone already has, the local progress takes precedence, even if absent.
     loadProgress: planMerge(
       services.loadProgress,
       backup.loadProgress.filter(({ id }) => !services.sheets.state.getState().records.has(id)),

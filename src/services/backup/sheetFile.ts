@@ -17,7 +17,7 @@ import {
 import type { WriteResult } from '../storage/createRecordStorage';
 import { runWrites } from '../storage/runWrites';
 import {
-  createDamagedResult,
+  createCorruptFileResult,
   parseTransferFile,
   SHEET_FILE_HEADER,
   type ImportResult,
@@ -50,7 +50,7 @@ export function parseSheetFile(text: string, options: FormatOptions): ImportResu
   if (result.kind === 'invalid') return result;
 
   const error = findPlanError(result.value.sheet, options);
-  return error ? createDamagedResult(error) : { kind: 'valid', value: result.value.sheet };
+  return error ? createCorruptFileResult(error) : { kind: 'valid', value: result.value.sheet };
 }
 
 /** The receiver's own version of a product is never replaced, even if it is unreadable. */

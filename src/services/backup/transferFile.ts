@@ -22,7 +22,7 @@ const formatSchema = z.looseObject({
   format: z.enum([BACKUP_FILE_HEADER.format, SHEET_FILE_HEADER.format]),
 });
 
-export function createDamagedResult(cause: string): ImportResult<never> {
+export function createCorruptFileResult(cause: string): ImportResult<never> {
   return { kind: 'invalid', message: `This file is damaged. ${cause}` };
 }
 
@@ -52,7 +52,7 @@ export function parseTransferFile<T>(
 
   const json = parseJson(trimmedText);
   if (json === undefined && text.includes('"tankside-')) {
-    return createDamagedResult('It is cut short or garbled. Ask for a new copy.');
+    return createCorruptFileResult('It is cut short or garbled. Ask for a new copy.');
   }
 
   const header = formatSchema.safeParse(json).data;
@@ -67,13 +67,13 @@ export function parseTransferFile<T>(
     };
   }
   if (header.version !== expectedHeader.version) {
-    return createDamagedResult('Its version is missing or not valid.');
+    return createCorruptFileResult('Its version is missing or not valid.');
   }
 
   const content = schema.safeParse(json);
   return content.success
     ? { kind: 'valid', value: content.data }
-    : createDamagedResult(describeSchemaError(content.error));
+    : createCorruptFileResult(describeSchemaError(content.error));
 }
 
 /** Resolves to null if the user cancels the picker. */

@@ -13,6 +13,7 @@ import type { Ingredient } from './ingredients';
 import {
   CATEGORIES,
   FORMULATIONS,
+  getDefaultRegistrationNumber,
   productSchema,
   type Category,
   type Formulation,
@@ -37,6 +38,25 @@ export const customProductFormSchema = z.object({
 });
 
 export type CustomProductFormValues = z.infer<typeof customProductFormSchema>;
+
+/** Without `product`, the category and the formulation are undefined until the user chooses. */
+export function createCustomProductFormValues(
+  product: Product | undefined,
+  name = '',
+): Partial<CustomProductFormValues> {
+  return {
+    name: product?.name ?? name,
+    manufacturer: product?.manufacturer ?? '',
+    category: product?.category,
+    subcategory: product?.subcategory ?? null,
+    formulation: product?.formulation,
+    physicalForm: product?.physicalForm ?? 'liquid',
+    activeIngredients: product?.activeIngredients ?? [],
+    registrationNumber: product ? getDefaultRegistrationNumber(product) : '',
+    signalWord: product?.signalWord ?? null,
+    isRestrictedUse: product?.isRestrictedUse ?? false,
+  };
+}
 
 const CUSTOM_ID_PREFIX = 'custom-';
 
@@ -90,7 +110,7 @@ export interface CustomProductContext {
   baseProduct?: Product;
 }
 
-/** Unites the ingredients' values with those of the base product that no removed ingredient explains. */
+/** The union of the values of `names` and of `baseProduct`, less those of its removed ingredients. */
 function deriveAttribute(
   attribute: 'moaGroups' | 'tags',
   names: readonly string[],

@@ -1,4 +1,5 @@
 import { compareStrings } from '../../utils/compareStrings';
+import type { LabeledValue } from '../../utils/labeledValue';
 import { capitalizeText, joinParts } from '../../utils/text';
 import type { Category, Formulation, Product } from './productSchema';
 
@@ -145,4 +146,27 @@ export function formatProductSummary(
     capitalizeText(product.activeIngredients.join(', ')) ||
     formatSubcategory(product.subcategory ?? '');
   return joinParts([contents, product.manufacturer]);
+}
+
+export function describeProduct(product: Product): LabeledValue[] {
+  const values = [
+    {
+      label: 'Category',
+      value: joinParts([
+        CATEGORY_LABELS[product.category],
+        formatSubcategory(product.subcategory ?? ''),
+      ]),
+    },
+    { label: 'Ingredients', value: capitalizeText(product.ingredientStatement) },
+    { label: 'Mode of action', value: formatMoaGroups(product) },
+    { label: 'Registration number', value: product.registrationNumbers.join(' or ') },
+    { label: 'Signal word', value: capitalizeText(product.signalWord ?? '') },
+    // The catalog may be out of date, so it never says that a product is not restricted.
+    { label: 'Restricted use', value: product.isRestrictedUse ? 'Yes' : 'See the label' },
+    {
+      label: 'Also sold as',
+      value: product.aliases.filter((alias) => alias !== product.name).join(', '),
+    },
+  ];
+  return values.filter(({ value }) => value !== '');
 }

@@ -55,3 +55,9 @@ export type PhysicalForm = Product['physicalForm'];
 export function isPesticide({ category }: Product): boolean {
   return category !== 'adjuvant' && category !== 'foliar_nutrition';
 }
+
+/** Empty if the brand has several registrations: only the container says which one applies. */
+export function getDefaultRegistrationNumber({ registrationNumbers }: Product): string {
+  const [firstNumber = '', ...otherNumbers] = registrationNumbers;
+  return otherNumbers.length === 0 ? firstNumber : '';
+}

@@ -7,8 +7,8 @@ export interface ExportFile {
 export type CreateFileResult = { kind: 'created'; file: ExportFile } | { kind: 'failed' };
 
 export type PickFileResult =
-  | { kind: 'picked'; name: string; text: string }
-  | { kind: 'too_large'; sizeBytes: number }
+  | { kind: 'picked'; text: string }
+  | { kind: 'too_large' }
   | { kind: 'cancelled' }
   | { kind: 'failed' };
 

@@ -41,7 +41,8 @@ export async function createExportContent(
   onProgress?: ProgressListener,
 ): Promise<ShareContent> {
   const { summaries, dateRange, partLabel } = logExport;
-  const name = `${joinParts(['Application records', dateRange.startDate, 'to', dateRange.endDate, partLabel?.toLowerCase()], ' ')}.${format}`;
+  const partSuffix = partLabel ? ` ${partLabel.toLowerCase()}` : '';
+  const name = `Application records ${dateRange.startDate} to ${dateRange.endDate}${partSuffix}.${format}`;
   const message = {
     subject: joinParts([`Application records, ${formatDateRange(dateRange)}`, partLabel]),
     body: `The attached file holds ${formatCount(summaries.length, 'application record')}.`,

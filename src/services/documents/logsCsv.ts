@@ -153,7 +153,8 @@ export async function renderLogsCsv(
     ]);
     const headingRows =
       logIndex === 0 ? rows.slice(0, 1).map((row) => row.map(([heading]) => heading)) : [];
-    return `${unparse([...headingRows, ...rows.map((row) => row.map(([, text]) => text))], { delimiter })}\r\n`;
+    const valueRows = rows.map((row) => row.map(([, text]) => text));
+    return `${unparse([...headingRows, ...valueRows], { delimiter })}\r\n`;
   }
 
   return BYTE_ORDER_MARK + (await mapInBatches(logs, renderLog, onProgress)).join('');

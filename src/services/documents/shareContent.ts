@@ -1,7 +1,12 @@
 import { createFileName } from '../../utils/createFileName';
 import { getCalendarDate } from '../../utils/timestamps';
 import type { Device } from '../device/Device';
-import type { PdfContent, TextFileContent } from '../device/FileService';
+import type {
+  CreateFileResult,
+  FileService,
+  PdfContent,
+  TextFileContent,
+} from '../device/FileService';
 import type { TextMessage } from '../device/SharingService';
 import type { Document } from './Document';
 import { renderArticle, renderHtmlPage } from './renderHtml';
@@ -15,17 +20,25 @@ export interface ShareContent {
   file?: PdfContent | TextFileContent;
 }
 
+function createFile(
+  files: FileService,
+  content: PdfContent | TextFileContent,
+): Promise<CreateFileResult> {
+  return 'html' in content ? files.createPdfFile(content) : files.createTextFile(content);
+}
+
 export async function shareContent(
   { files, sharing }: Device,
   { message, file }: ShareContent,
   destination: ShareDestination,
 ): Promise<ShareOutcome> {
-  const result =
-    file && (await ('html' in file ? files.createPdfFile(file) : files.createTextFile(file)));
-  if (result?.kind === 'failed') return 'file_failed';
+  const creation = file && (await createFile(files, file));
+  if (creation?.kind === 'failed') return 'file_failed';
 
-  if (destination === 'email') return (await sharing.composeEmail(message, result?.file)).kind;
-  return (await (result ? sharing.shareFile(result.file) : sharing.shareText(message))).kind;
+  const attachment = creation?.file;
+  if (destination === 'email') return (await sharing.composeEmail(message, attachment)).kind;
+  if (attachment) return (await sharing.shareFile(attachment)).kind;
+  return (await sharing.shareText(message)).kind;
 }
 
 export function createTextContent(document: Document): ShareContent {

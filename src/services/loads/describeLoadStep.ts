@@ -9,7 +9,7 @@ import type { LoadStep } from './listLoadSteps';
 export interface LoadStepDescription {
   title: string;
   amountText: string;
-  /** "3 jugs + 40 fl oz (2.5 gal each)" */
+  /** "3 jugs + 40 fl oz (2.5 gal size)" */
   containerText?: string;
   /** "960 fl oz at 12 fl oz/ac" */
   detailText?: string;

@@ -1,6 +1,6 @@
 import { createTimestamp } from '../../utils/timestamps';
 import type { Services } from '../createServices';
-import { isActiveLog } from '../logs/logSchema';
+import { isActiveLog, type Log } from '../logs/logSchema';
 import { updateLog } from '../logs/updateLog';
 import type { UpdateResult } from '../storage/createCollectionStore';
 import type { LoadProgress } from './loadProgressSchema';
@@ -9,6 +9,11 @@ import type { LoadProgress } from './loadProgressSchema';
 export interface ProgressOwner {
   kind: 'sheet' | 'log';
   id: string;
+}
+
+/** A draft has not taken over its sheet's progress yet. */
+export function getProgressSource({ id, status, mixSheetId }: Log): ProgressOwner {
+  return status === 'draft' && mixSheetId ? { kind: 'sheet', id: mixSheetId } : { kind: 'log', id };
 }
 
 export function saveLoadProgress(

@@ -52,12 +52,10 @@ export function appendCorrections(previousLog: Log, editedLog: Log, options: For
   if (previousLog.status !== 'finished') return editedLog;
 
   const correctedAt = createTimestamp();
+  const previousValues = listCorrectableValues(previousLog, options);
   const editedValues = listCorrectableValues(editedLog, options);
   const corrections = [...previousLog.corrections];
-  for (const [key, { label, value: previousValue }] of listCorrectableValues(
-    previousLog,
-    options,
-  )) {
+  for (const [key, { label, value: previousValue }] of previousValues) {
     const newValue = editedValues.get(key)?.value ?? null;
     if (previousValue !== null && newValue !== previousValue) {
       corrections.push({ correctedAt, label, previousValue, newValue });

@@ -2,7 +2,7 @@ import { startOfMinute } from 'date-fns/startOfMinute';
 import { subHours } from 'date-fns/subHours';
 
 import { createTimestamp } from '../../utils/timestamps';
-import type { Product } from '../catalog/productSchema';
+import { getDefaultRegistrationNumber } from '../catalog/productSchema';
 import { EMPTY_PROFILE, type Profile } from '../settings/profileSchema';
 import { hasRate } from '../sheets/parseSheetForm';
 import { extractPlan, type Sheet, type SheetPlan } from '../sheets/sheetSchema';
@@ -20,12 +20,6 @@ const EMPTY_DETAILS: LogDetails = {
   reentryIntervalHours: null,
   preharvestIntervalDays: null,
 };
-
-/** Empty if the brand has several registrations: only the container says which one applies. */
-export function getDefaultRegistrationNumber({ registrationNumbers }: Product): string {
-  const [firstNumber = '', ...otherNumbers] = registrationNumbers;
-  return otherNumbers.length === 0 ? firstNumber : '';
-}
 
 export function copySheetToLog(log: Log, sheet: Sheet | null): Log {
   if (!sheet) return log;

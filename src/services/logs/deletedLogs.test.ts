@@ -6,7 +6,7 @@ import {
   startNewLog,
 } from '../../../test/factories/services';
 import {
-  countRetentionDaysLeft,
+  countRemainingRetentionDays,
   deleteLog,
   listDeletedLogs,
   purgeExpiredLogs,
@@ -29,7 +29,7 @@ afterEach(() => jest.useRealTimers());
 test('a deleted log moves from the list to the deleted logs, for 30 days', async () => {
   const logs = await loadRecords(services.logs);
   expect(summarizeLogs(logs)).toEqual([]);
-  expect(listDeletedLogs(logs).map(countRetentionDaysLeft)).toEqual([30]);
+  expect(listDeletedLogs(logs).map(countRemainingRetentionDays)).toEqual([30]);
 });
 
 test('a restored log is whole, with its weather', async () => {

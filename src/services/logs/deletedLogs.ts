@@ -36,13 +36,13 @@ export function listDeletedLogs(logs: Iterable<Log>): DeletedLog[] {
     .sort((first, second) => Date.parse(second.deletedAt) - Date.parse(first.deletedAt));
 }
 
-export function countRetentionDaysLeft({ deletedAt }: DeletedLog): number {
+export function countRemainingRetentionDays({ deletedAt }: DeletedLog): number {
   const elapsedDays = Math.floor((Date.now() - Date.parse(deletedAt)) / millisecondsInDay);
   return DELETED_LOG_RETENTION_DAYS - Math.max(0, elapsedDays);
 }
 
 function isExpiredLog(log: Log): boolean {
-  return isDeletedLog(log) && countRetentionDaysLeft(log) <= 0;
+  return isDeletedLog(log) && countRemainingRetentionDays(log) <= 0;
 }
 
 /** Loads the history, then removes the deleted logs whose retention period has ended. */

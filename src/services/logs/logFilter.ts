@@ -98,7 +98,7 @@ export function formatDateRange({ startDate, endDate }: DateRange): string {
   return `${formatCalendarDate(startDate)} to ${formatCalendarDate(endDate)}`;
 }
 
-/** Empty if `filter` lets every log through. */
+/** Empty if `filter` matches every log. */
 export function describeLogFilter(filter: LogFilter): string {
   return joinParts([
     filter.dateRange && formatDateRange(filter.dateRange),

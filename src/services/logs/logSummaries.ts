@@ -17,7 +17,7 @@ export interface LogSummary {
   searchText: string;
 }
 
-export const summarizeLog = memoizeByReference((log: Log): LogSummary => {
+const summarizeLog = memoizeByReference((log: Log): LogSummary => {
   const { fieldName, customerName, crop, targetPest, applicatorName, areaTreatedAc } = log.details;
   const productTerms = log.lines.flatMap(({ product, registrationNumber }) => [
     product.name,

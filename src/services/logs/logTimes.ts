@@ -5,6 +5,7 @@ import type { FormatOptions } from '../../utils/FormatOptions';
 import {
   createTimestamp,
   createTimestampAtOffset,
+  getCalendarDate,
   getUtcOffset,
   replaceUtcOffset,
 } from '../../utils/timestamps';
@@ -62,4 +63,18 @@ export function convertWallClockToLogTime(
   return log.timeZone === options.timeZone
     ? timestamp
     : replaceUtcOffset(timestamp, getUtcOffset(getStartTime(log)));
+}
+
+/** Sets the start of `segment`. A `start` on another day moves the end too, keeping the duration. */
+export function moveSegmentStart(
+  log: Log,
+  segment: Segment,
+  start: string,
+  options: FormatOptions,
+): Segment {
+  const isSameDay = getCalendarDate(start) === getCalendarDate(segment.start);
+  if (segment.end === null || isSameDay) return { ...segment, start };
+
+  const shiftMs = Date.parse(start) - Date.parse(segment.start);
+  return { start, end: createLogTimestamp(log, Date.parse(segment.end) + shiftMs, options) };
 }

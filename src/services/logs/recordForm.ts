@@ -8,10 +8,9 @@ import {
 } from '../../utils/quantityInput';
 import { parseTextInput } from '../../utils/text';
 import { getFutureTimeError } from '../../utils/timestamps';
-import type { Product } from '../catalog/productSchema';
+import { getDefaultRegistrationNumber, type Product } from '../catalog/productSchema';
 import { parseRateInputs, type RateInput } from '../sheets/rateInput';
 import { createDraftLine, createRateInput } from '../sheets/sheetFormValues';
-import { getDefaultRegistrationNumber } from './createLog';
 import {
   QUANTITY_DETAIL_NAMES,
   QUANTITY_DETAILS,

@@ -1,4 +1,5 @@
 import { removeDuplicates } from '../../utils/collections';
+import { formatCount } from '../../utils/text';
 import type { Product } from '../catalog/productSchema';
 import type { TextDetailName } from './logFields';
 import type { Log, LogDetails } from './logSchema';
@@ -46,4 +47,23 @@ export function findIntervalSource(
       hasSameProducts(log) &&
       (log.details.reentryIntervalHours ?? log.details.preharvestIntervalDays) !== null,
   )?.details;
+}
+
+interface AreaSuggestion {
+  areaAc: string;
+  /** Names the source of `areaAc` for the user. */
+  hint: string;
+}
+
+/** The area of the mixed loads, or else that of the sheet. */
+export function suggestArea({ mixedLoads, sheetCopy }: Log): AreaSuggestion | null {
+  if (mixedLoads) {
+    return {
+      areaAc: mixedLoads.areaAc,
+      hint: `From the ${formatCount(mixedLoads.loadCount, 'load')} you mixed. The totals follow it.`,
+    };
+  }
+  return (
+    sheetCopy && { areaAc: sheetCopy.fieldSizeAc, hint: 'From the sheet. The totals follow it.' }
+  );
 }

@@ -9,6 +9,7 @@ export const SEVERITY_LABELS: Record<Severity, string> = {
   info: 'Note',
 };
 
+export const CUSTOM_ORDER_TITLE = 'Custom order';
 export const WATER_STEP_TEXT = 'Half fill with water and start agitation';
 export const TOP_UP_STEP_TEXT = 'Top up with water';
 export const LABEL_REMINDER =
@@ -20,5 +21,5 @@ export function formatPrecautionTitle({ precaution, products }: PrecautionMatch)
 }
 
 export function getOrderTitle(products: readonly Product[]): string {
-  return isCustomOrder(products) ? 'Custom order' : 'Mixing order';
+  return isCustomOrder(products) ? CUSTOM_ORDER_TITLE : 'Mixing order';
 }

@@ -1,7 +1,7 @@
 import type { Formulation, Product } from '../catalog/productSchema';
 
 /** In mixing order. A step's rank is its index plus 1. */
-export const MIXING_STEPS = [
+const MIXING_STEPS = [
   'compatibility_agent',
   'water_conditioner',
   'soluble_bag',

@@ -78,18 +78,13 @@ export function parseRateInputs(
   const entries = inputs.map((input) => {
     const result = parseRateInput(input, options);
     const rate = result.kind === 'valid' ? result.value : '0';
-    return {
-      result,
-      volumeGal: sumLiquidVolumeGal([
-        calculateAmount({ rate, rateUnit: input.rateUnit }, coverage),
-      ]),
-    };
+    const amount = calculateAmount({ rate, rateUnit: input.rateUnit }, coverage);
+    return { result, volumeGal: sumLiquidVolumeGal([amount]) };
   });
 
   const volumes = entries.map(({ volumeGal }) => volumeGal);
-  const isOverfilled = divideRoundedValues(ExactDecimal.sum(0, ...volumes), coverage.volumeGal).gt(
-    1,
-  );
+  const totalVolumeGal = ExactDecimal.sum(0, ...volumes);
+  const isOverfilled = divideRoundedValues(totalVolumeGal, coverage.volumeGal).gt(1);
   const largestVolumeGal = ExactDecimal.max(0, ...volumes);
   const message = 'The liquids add up to more than the whole load. Check this rate and its unit.';
   return entries.map(({ result, volumeGal }) =>

@@ -52,14 +52,13 @@ export function listProducts(lines: readonly { product: Product }[]): Product[] 
   return lines.map((line) => line.product);
 }
 
-/** The user's name for the sheet, or else its first pesticide: "Zidua SC + 4 more". */
-export function getSheetTitle({
-  name,
-  lines,
-}: {
+interface TitleSource {
   name: string;
   lines: readonly { product: Product }[];
-}): string {
+}
+
+/** `name`, or else the first product that is not an adjuvant: "Zidua SC + 4 more". */
+export function getSheetTitle({ name, lines }: TitleSource): string {
   const products = listProducts(lines);
   const mainProduct = products.find(({ category }) => category !== 'adjuvant') ?? products[0];
   if (name.trim() !== '' || !mainProduct) return name.trim();

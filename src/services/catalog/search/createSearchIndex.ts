@@ -1,4 +1,5 @@
 import { splitIntoBatches, yieldToEventLoop } from '../../../utils/batches';
+import { memoizeByReference } from '../../../utils/collections';
 import { normalizeSearchText } from '../../../utils/normalizeSearchText';
 import { CATEGORY_PLURAL_LABELS, formatSubcategory } from '../productLabels';
 import type { Product } from '../productSchema';
@@ -10,8 +11,6 @@ import {
   TERM_KEY_LENGTH,
 } from './SearchIndex';
 import { splitIntoWords } from './tokenization';
-
-export type { SearchIndex };
 
 const BATCH_SIZE = 100;
 /** The salt, ester or strain in an ingredient statement, such as "(choline salt)". */
@@ -130,3 +129,5 @@ export async function createSearchIndex(products: readonly Product[]): Promise<S
   }
   return { primaryEntries: builder.primaryEntries, termsByKey: builder.termsByKey };
 }
+
+export const getSearchIndex = memoizeByReference(createSearchIndex);

@@ -34,7 +34,7 @@ function intersectScores(first: EntryScores, second: EntryScores): EntryScores {
 /**
  * Scores the entries that match every one of `tokens`, which must not be empty. Adjacent tokens are
  * also matched as one phrase, so "round up" finds "Roundup". Near spellings are tried only when
- * nothing matches as typed.
+ * nothing in `index` matches as typed.
  */
 export function scoreEntries(index: SearchIndex, tokens: readonly string[]): EntryScores {
   const tokenScores = tokens.map((): EntryScores => new Map());

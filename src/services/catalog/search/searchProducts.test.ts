@@ -1,7 +1,8 @@
 import { createProduct, getCatalogProduct } from '../../../../test/factories/products';
 import { normalizeSearchText } from '../../../utils/normalizeSearchText';
 import { loadBundledCatalog } from '../loadBundledCatalog';
-import { createSearchIndex, type SearchIndex } from './createSearchIndex';
+import { createSearchIndex } from './createSearchIndex';
+import type { SearchIndex } from './SearchIndex';
 import { searchProducts } from './searchProducts';
 import { splitIntoWords } from './tokenization';
 

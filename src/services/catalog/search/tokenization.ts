@@ -6,7 +6,7 @@ const QUERY_SEPARATOR_PATTERN = /[\s+/&;]+|,(?=\D)/;
 /** A distributor's EPA number is the registrant's number followed by a company number. */
 const DISTRIBUTOR_NUMBER_PATTERN = /^(\d+-\d+)-\d{3,}$/;
 
-/** "Captan 80WDG" becomes ["captan", "80", "wdg"]. */
+/** "Captan 80WDG" becomes ["captan", "80", "wdg"]. The spelling "sulph" becomes "sulf". */
 export function splitIntoWords(text: string): string[] {
   return normalizeSearchText(text).replace('sulph', 'sulf').match(WORD_PATTERN) ?? [];
 }

@@ -14,8 +14,8 @@ async function pickTextFile(maxSizeBytes: number): Promise<PickFileResult> {
     // No type filter: mail and cloud apps often label JSON as application/octet-stream.
     const { canceled, result: file } = await File.pickFileAsync({ mimeTypes: ['*/*'] });
     if (canceled) return { kind: 'cancelled' };
-    if (file.size > maxSizeBytes) return { kind: 'too_large', sizeBytes: file.size };
-    return { kind: 'picked', name: file.name, text: await file.text() };
+    if (file.size > maxSizeBytes) return { kind: 'too_large' };
+    return { kind: 'picked', text: await file.text() };
   } catch {
     return { kind: 'failed' };
   }
