@@ -42,11 +42,18 @@ describe('Finish', () => {
     expect(queryButton(/^(Start|Resume)$/)).toBeNull();
   });
 
-  it('prefills the area from the sheet, and the totals follow it', async () => {
+  it('prefills the area from the sheet', async () => {
     await renderLogAfterFortyMinutes();
+
     await tapButton('Finish', 'Finish log');
+
     expect(getField('Area treated')).toHaveDisplayValue('90');
     expect(getRowValue('Enlist One')).toBe('22 gal 2 qt');
+  });
+
+  it('recalculates the totals when the area changes', async () => {
+    await renderLogAfterFortyMinutes();
+    await tapButton('Finish', 'Finish log');
 
     await fillFields({ 'Area treated': '60' });
 

@@ -66,14 +66,21 @@ describe('product picker', () => {
     expect(listProductRows().slice(0, 2)).toEqual(['Select Max', 'Zidua SC']);
   });
 
-  it('keeps the alias under which a product was picked, after a restart and on the sheet', async () => {
+  it('keeps the selected alias after a restart', async () => {
     const app = await renderApp();
     await addProductsToMix('Rely 280');
 
     await app.restartApp();
 
     expect(listMixingOrder()).toEqual(['Rely 280']);
+  });
+
+  it('uses the selected alias on a new sheet', async () => {
+    await renderApp();
+    await addProductsToMix('Rely 280');
+
     await tapButton('Create Mix Sheet');
+
     expect(getField('Rate of Rely 280')).toBeOnTheScreen();
   });
 

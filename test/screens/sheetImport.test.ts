@@ -28,10 +28,16 @@ describe('a sheet from another Tankside', () => {
     return device.files.textFiles[0].text;
   }
 
-  it('opens as a preview with the same amounts, and is not saved', async () => {
-    const app = await importFile(await sendSheet());
+  it('opens as a preview with the same amounts', async () => {
+    await importFile(await sendSheet());
 
     expectFigures('Tanks: 3', 'Full tank: 480 fl oz', 'Field: 180 pt');
+  });
+
+  it('is not saved by the preview', async () => {
+    const app = await importFile(await sendSheet());
+
+    expectText('This is a preview. Nothing is saved yet.');
     expect(await app.readStoredSheets()).toEqual([]);
   });
 

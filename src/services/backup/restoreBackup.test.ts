@@ -133,10 +133,14 @@ describe('a log that the phone has', () => {
 });
 
 describe('a running log in the backup', () => {
-  test('is active at the next launch, and has reminders', async () => {
+  test('is active at the next launch', async () => {
+    await restoreLogs(createRunningLog());
+    expect(await loadActiveLog(await relaunchServices(services))).toEqual(createRunningLog());
+  });
+
+  test('has its reminders scheduled', async () => {
     await restoreLogs(createRunningLog());
     await flushPromises();
-    expect(await loadActiveLog(await relaunchServices(services))).toEqual(createRunningLog());
     expect(services.device.reminders.scheduled[0].logId).toBe(createRunningLog().id);
   });
 

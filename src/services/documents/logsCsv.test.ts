@@ -14,11 +14,16 @@ async function renderRow(overrides, options) {
   return (await renderRows([createLog(overrides)], options))[0];
 }
 
-test('each product applied has a row, and so has a log without products', async () => {
+test('each product applied has a row', async () => {
   const lines = [createLogLine(), createLogLine('17', 'lb_100gal', { name: 'AMS' })];
-  expect(await renderRows([createLog({ lines }), createLog({ lines: [] })])).toMatchObject([
+  expect(await renderRows([createLog({ lines })])).toMatchObject([
     { Product: 'Test Product', Rate: '32', 'Total applied': '3200', 'Total unit': 'fl oz' },
     { Product: 'AMS', 'Rate unit': 'lb/100 gal', 'Total applied': '255', 'Total unit': 'lb' },
+  ]);
+});
+
+test('a log without products has one row', async () => {
+  expect(await renderRows([createLog({ lines: [] })])).toMatchObject([
     { Product: '', 'Total applied': '', 'Field or site': 'North 100' },
   ]);
 });

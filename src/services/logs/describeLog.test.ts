@@ -51,9 +51,14 @@ test('intervals count from the end, in the zone of the record', () => {
   });
 });
 
-test('an unknown interval has no end, and an interval of 0 ends with the job', () => {
-  const log = createLog({ details: { reentryIntervalHours: null, preharvestIntervalDays: '0' } });
-  expect(indexByLabel(describeIntervalEnds(log, US_OPTIONS))).toEqual({
+test('an unknown interval has no end', () => {
+  const log = createLog({ details: { reentryIntervalHours: null, preharvestIntervalDays: null } });
+  expect(describeIntervalEnds(log, US_OPTIONS)).toEqual([]);
+});
+
+test('an interval of 0 ends with the job', () => {
+  const log = createLog({ details: { preharvestIntervalDays: '0' } });
+  expect(indexByLabel(describeIntervalEnds(log, US_OPTIONS))).toMatchObject({
     'Earliest harvest': 'Jun 10, 2026, 4:00 PM',
   });
 });
