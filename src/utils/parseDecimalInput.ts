@@ -34,7 +34,7 @@ export function parseDecimalInput(input: string, options: FormatOptions): ParseR
     DOT_GROUPED_NUMBER.test(text) &&
     PLAIN_NUMBER.test(text)
   ) {
-    const message = `That reads two ways. Type ${text.replace('.', '')}, or ${text}0 for the decimal.`;
+    const message = `That reads two ways. Type ${text.replace('.', '')} or ${text.replace('.', ',')}. With no comma key, type ${text}0.`;
     return { kind: 'invalid', message };
   }
 

@@ -21,7 +21,7 @@ export function LogTimeField({ log, timestamp, onChange, ...field }: LogTimeFiel
   const pickerProps = {
     value: parseWallClock(timestamp),
     onChange: (wallClock: Date): void =>
-      onChange(convertWallClockToLogTime(log, wallClock, options)),
+      onChange(convertWallClockToLogTime(log, timestamp, wallClock, options)),
   };
   return (
     <Field {...field}>

@@ -10,8 +10,8 @@ import {
 import type { ShareDestination } from '../../services/documents/shareContent';
 import { formatDateRange } from '../../services/logs/logFilter';
 import { LOG_FORMAT } from '../../services/logs/logSchema';
-import { sumAreaAc } from '../../services/logs/logSummaries';
-import { AREA, formatQuantity } from '../../utils/quantities';
+import { formatTotalArea } from '../../services/logs/logSummaries';
+import { MISSING_VALUE_TEXT } from '../../utils/labeledValue';
 import { formatCount, formatInteger } from '../../utils/text';
 import { useServices } from '../app/contexts';
 import { CollectionFallback } from '../app/RecordFallback';
@@ -90,7 +90,7 @@ export function ExportLogsScreen({ navigation }: ScreenProps<'ExportLogs'>): Rea
           <Figure label="Finished records" value={formatInteger(exportedSummaries.length)} />
           <Figure
             label="Area treated"
-            value={formatQuantity(sumAreaAc(exportedSummaries), AREA, options)}
+            value={formatTotalArea(exportedSummaries, options) ?? MISSING_VALUE_TEXT}
           />
         </Grid>
       </EmphasisCard>

@@ -8,8 +8,7 @@ import {
   filterLogs,
   type LogFilter,
 } from '../../services/logs/logFilter';
-import { groupByMonth, sumAreaAc, type LogSummary } from '../../services/logs/logSummaries';
-import { AREA, formatQuantity } from '../../utils/quantities';
+import { formatTotalArea, groupByMonth, type LogSummary } from '../../services/logs/logSummaries';
 import { formatCount, joinParts } from '../../utils/text';
 import { useServices } from '../app/contexts';
 import { useFormatOptions } from '../app/useFormatOptions';
@@ -34,10 +33,9 @@ function isMonthGroup(item: ListItem): item is MonthGroup {
 
 function MonthHeader({ month, summaries }: MonthGroup): ReactNode {
   const options = useFormatOptions();
-  const areaAc = sumAreaAc(summaries);
   const detail = joinParts([
     formatCount(summaries.length, 'log'),
-    areaAc > 0 && formatQuantity(areaAc, AREA, options),
+    formatTotalArea(summaries, options),
   ]);
   return <SectionHeader title={format(parseISO(month), 'MMMM yyyy')} detail={detail} />;
 }

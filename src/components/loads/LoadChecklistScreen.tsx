@@ -20,7 +20,8 @@ import { isCustomOrder } from '../../services/mix/mixProducts';
 import { calculateJob } from '../../services/sheets/calculateSheet';
 import { describeCoveredJob, NOTHING_TO_MIX_TITLE } from '../../services/sheets/describeSheet';
 import { listProducts } from '../../services/sheets/sheetSchema';
-import { AREA, formatQuantity } from '../../utils/quantities';
+import type { Decimal } from '../../utils/decimal';
+import { AREA, formatQuantity, VOLUME } from '../../utils/quantities';
 import { formatCount, formatInteger } from '../../utils/text';
 import { useServices } from '../app/contexts';
 import { RecordFallback } from '../app/RecordFallback';
@@ -47,6 +48,19 @@ import { useLoadProgress, type Checklist } from './useLoadProgress';
 
 /** Keeps the last completed steps visible above the current one. */
 const SCROLL_MARGIN = 120;
+
+/** A saved sheet keeps its residual volume, which may have been sprayed since. */
+function ResidualBanner({ volumeGal }: { volumeGal: Decimal }): ReactNode {
+  const options = useFormatOptions();
+  if (volumeGal.isZero()) return null;
+  return (
+    <Banner
+      tone="warning"
+      title={`Check that ${formatQuantity(volumeGal, VOLUME, options)} of this mix is in the tank`}
+      message="These amounts count on it. If it isn’t, change the leftover in the sheet’s load options."
+    />
+  );
+}
 
 function CompletionState({ progress }: { progress: LoadProgress }): ReactNode {
   const options = useFormatOptions();
@@ -147,6 +161,9 @@ function LoadChecklist({ checklist }: { checklist: Checklist }): ReactNode {
             title={`Load ${formatInteger(mixedLoadCount)} is mixed`}
             message="Spray it out before you start this one."
           />
+        )}
+        {currentStep?.kind === 'water' && (
+          <ResidualBanner volumeGal={currentStep.residualVolumeGal} />
         )}
         {isStartOfLoad && <PrecautionBanners products={products} />}
         {isCustomOrder(products) && (

@@ -1,4 +1,4 @@
-import { haveSameAmounts, reconcileProgress } from '../../services/loads/loadProgress';
+import { haveSameAmounts, haveSameMix, reconcileProgress } from '../../services/loads/loadProgress';
 import type { LoadProgress } from '../../services/loads/loadProgressSchema';
 import type { ProgressOwner } from '../../services/loads/saveLoadProgress';
 import { getLogPlan } from '../../services/logs/createLog';
@@ -12,13 +12,21 @@ export interface Checklist {
   progress: LoadProgress;
   /** The owner's plan. Its amounts differ from `progress.plan` after an edit during loading. */
   latestPlan: SheetPlan;
-  /** True if the owner is a log whose sheet was edited after Start. */
+  /** True if the owner is a log whose sheet now has other products or rates. */
   hasSheetDiverged: boolean;
 }
 
 interface ChecklistState {
   checklist: Checklist | null;
   isLoading: boolean;
+}
+
+/** A log fixes the products and rates at Start. The size of its loads still follows the sheet. */
+function selectLatestPlan(
+  sheet: SheetPlan | undefined,
+  logPlan: SheetPlan | null,
+): SheetPlan | null {
+  return sheet && (!logPlan || haveSameMix(sheet, logPlan)) ? sheet : logPlan;
 }
 
 /** Resolves a sheet or log to its one progress record: that of the active log, if it has one. */
@@ -31,7 +39,7 @@ export function useLoadProgress(source: ProgressOwner): ChecklistState {
   const sheet = useRecord(services.sheets, sheetId);
   const sheetProgress = useRecord(services.loadProgress, log ? null : sheetId);
 
-  const latestPlan = log ? getLogPlan(log) : sheet.record;
+  const latestPlan = selectLatestPlan(sheet.record, log && getLogPlan(log));
   // Treating a failed read as no progress would repeat steps that are already in the tank.
   if (!latestPlan || sheetProgress.isLoading || sheetProgress.hasReadFailed) {
     return { checklist: null, isLoading: sheet.isLoading || sheetProgress.isLoading };

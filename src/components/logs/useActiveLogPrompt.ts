@@ -1,6 +1,8 @@
+import { formatPartialLoadWarning } from '../../services/loads/loadProgress';
 import { loadActiveLog } from '../../services/logs/activeLog';
 import { getLogTitle } from '../../services/logs/describeLog';
 import { finishLog } from '../../services/logs/logLifecycle';
+import { joinParts } from '../../utils/text';
 import { useServices } from '../app/contexts';
 import { useWrite } from '../app/useWrite';
 import { useStackNavigation } from '../navigation/routes';
@@ -19,7 +21,10 @@ export function useActiveLogPrompt(): () => Promise<boolean> {
 
     const action = await selectOption({
       title: `${getLogTitle(activeLog)} is still open`,
-      message: 'Only one log runs at a time.',
+      message: joinParts(
+        ['Only one log runs at a time.', formatPartialLoadWarning(activeLog.loadProgress)],
+        ' ',
+      ),
       options: [
         { value: 'open', icon: 'timer-outline', title: 'Open that log' },
         { value: 'finish', icon: 'flag-checkered', title: 'Finish it and continue' },

@@ -1,4 +1,4 @@
-import { countMixedLoads, haveSameMix } from '../../services/loads/loadProgress';
+import { formatPartialLoadWarning, haveSameMix } from '../../services/loads/loadProgress';
 import { getProgressSource } from '../../services/loads/saveLoadProgress';
 import { finishLog, startLog } from '../../services/logs/logLifecycle';
 import type { Log } from '../../services/logs/logSchema';
@@ -62,16 +62,11 @@ export function useLogLifecycle(log: Log): LogLifecycle {
   }
 
   async function finishSpraying(): Promise<void> {
-    const progress = checklist?.progress;
-    const partialLoadWarning =
-      progress &&
-      progress.completedStepCount > 0 &&
-      `Load ${countMixedLoads(progress) + 1} is only partly mixed, and finishing clears its checked steps.`;
     const isConfirmed = await confirmAction({
       title: 'Finish this log?',
       message: joinParts(
         [
-          partialLoadWarning,
+          formatPartialLoadWarning(log.loadProgress),
           'The timer stops and can’t be restarted. You can still add details and correct the times.',
         ],
         '\n\n',

@@ -20,6 +20,7 @@ import { Section } from '../ui/Section';
 import { STEP_NUMBER_SIZE, StepNumber } from '../ui/StepNumber';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { DOUBLE_TAP_COOLDOWN_MS, useExclusiveAction } from '../ui/useExclusiveAction';
 import { createThemedStyles } from '../ui/useTheme';
 import { LabelReminder } from './LabelReminder';
 import { PrecautionBanners } from './PrecautionBanners';
@@ -45,6 +46,9 @@ export function MixingOrder({ listName }: { listName: ProductListName }): ReactN
   const styles = useStyles();
   const { products, updateProducts } = useProductList(listName);
   const [isReorderRequested, setIsReorderRequested] = useState(false);
+  // The next row moves under the finger, so a double tap would remove that product too.
+  const { isRunning: isRemoving, runAction: runRemoval } =
+    useExclusiveAction(DOUBLE_TAP_COOLDOWN_MS);
   const canReorder = products.length > 1;
   const isReordering = canReorder && isReorderRequested;
 
@@ -56,7 +60,10 @@ export function MixingOrder({ listName }: { listName: ProductListName }): ReactN
         <IconButton
           icon="close"
           accessibilityLabel={`Remove ${product.name}`}
-          onPress={() => updateProducts((current) => removeProduct(current, product.id))}
+          disabled={isRemoving}
+          onPress={() =>
+            runRemoval(() => updateProducts((current) => removeProduct(current, product.id)))
+          }
         />
       );
     }

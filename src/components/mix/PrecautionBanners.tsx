@@ -3,14 +3,13 @@ import { memo, useState, type ReactNode } from 'react';
 
 import type { Severity } from '../../services/catalog/precautionSchema';
 import type { Product } from '../../services/catalog/productSchema';
-import { findCurrentPrecautions } from '../../services/mix/findCurrentPrecautions';
 import type { PrecautionMatch } from '../../services/mix/findPrecautions';
 import { formatPrecautionTitle } from '../../services/mix/mixLabels';
 import { formatCount } from '../../utils/text';
-import { useCatalog } from '../catalog/useCatalog';
 import { useStackNavigation } from '../navigation/routes';
 import { Banner, type BannerTone } from '../ui/Banner';
 import { Column } from '../ui/layout';
+import { usePrecautions } from './usePrecautions';
 
 export const SEVERITY_TONES: Record<Severity, BannerTone> = {
   avoid: 'danger',
@@ -27,7 +26,7 @@ export const PrecautionBanners = memo(function PrecautionBanners({
   products,
 }: PrecautionBannersProps): ReactNode {
   const navigation = useStackNavigation();
-  const matches = findCurrentPrecautions(products, useCatalog());
+  const matches = usePrecautions(products);
   const [areNotesExpanded, setAreNotesExpanded] = useState(false);
   const warnings = matches.filter(({ precaution }) => precaution.severity !== 'info');
   const notes = matches.filter(({ precaution }) => precaution.severity === 'info');

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { MAX_MIX_PRODUCT_COUNT } from '../../config/limits';
 import type { Product } from '../../services/catalog/productSchema';
 import { addRecentProduct } from '../../services/catalog/recentProducts';
-import { addProduct, removeProduct } from '../../services/mix/mixProducts';
+import { addProduct, findDuplicate, removeProduct } from '../../services/mix/mixProducts';
 import { useServices } from '../app/contexts';
 import { useWrite } from '../app/useWrite';
 import type { ProductListName } from '../navigation/routes';
@@ -36,6 +36,13 @@ export function useProductList(listName: ProductListName): ProductListState {
     async (product, isSelected) => {
       void selectionAsync();
       if (isSelected) return updateProducts((products) => removeProduct(products, product.id));
+      const duplicate = findDuplicate(state.getState(), product);
+      if (duplicate && duplicate.id !== product.id) {
+        return showMessage({
+          title: `${product.name} is already in the mix`,
+          message: 'Remove the other version of it first.',
+        });
+      }
       if (state.getState().length >= MAX_MIX_PRODUCT_COUNT) {
         return showMessage({
           title: 'This mix is full',

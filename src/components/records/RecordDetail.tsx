@@ -20,8 +20,9 @@ import { Section } from '../ui/Section';
 import { ValueList } from '../ui/ValueList';
 import { WeatherSnapshots } from '../weather/WeatherSnapshots';
 import { RecordProducts } from './RecordProducts';
-import { RecordSheetLinks, RemainderLink } from './RecordSheetLinks';
+import { RecordSheetLinks } from './RecordSheetLinks';
 import { RecordSummary } from './RecordSummary';
+import { RemainderLink } from './RemainderLink';
 
 interface RecordProps {
   log: Log;

@@ -47,7 +47,7 @@ export function RecordFormScreen({ navigation, route }: ScreenProps<'RecordForm'
   const { runAction } = useExclusiveAction();
 
   const isFinishing = mode === 'finish';
-  const areaSuggestion = mode === 'edit' ? null : suggestArea(log);
+  const areaSuggestion = log.details.areaTreatedAc === null ? suggestArea(log) : null;
   const form = useRecordForm(log, areaSuggestion?.areaAc ?? log.details.areaTreatedAc);
   const { values, errors, content, setValue } = form;
   const hasErrors = getFirstError(errors) !== undefined;

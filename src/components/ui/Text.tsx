@@ -29,7 +29,7 @@ export function Text({
 
 const styles = StyleSheet.create({
   ...TEXT_STYLES,
-  base: { flexShrink: 1 },
+  base: { flexShrink: 1, maxWidth: '100%' },
   center: { textAlign: 'center' },
 });
 

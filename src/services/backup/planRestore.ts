@@ -1,4 +1,5 @@
 import type { Services } from '../createServices';
+import type { SheetProgress } from '../loads/loadProgressSchema';
 import { findActiveLog } from '../logs/activeLog';
 import { isActiveLog, type Log } from '../logs/logSchema';
 import { finishTimer } from '../logs/logTransitions';
@@ -61,6 +62,15 @@ function keepOneLogActive(services: Services, logs: readonly Log[], backupTime: 
   return logs.map((log) => (log.id === activeLog?.id ? log : finishTimer(log, backupTime)));
 }
 
+/** True if one of the phone's logs has taken over `progress` since it was last changed. */
+function isOwnedByLocalLog(services: Services, progress: SheetProgress): boolean {
+  const logs = [...services.logs.state.getState().records.values()];
+  return logs.some(
+    (log) =>
+      log.mixSheetId === progress.id && log.status !== 'draft' && !isNewerRecord(progress, log),
+  );
+}
+
 /** Compares `backup` with the phone's records by id. Every collection must be loaded. */
 export function planRestore(services: Services, backup: Backup): RestorePlan {
   const logs = planMerge(services.logs, backup.logs, canReplaceLog);
@@ -73,10 +83,9 @@ export function planRestore(services: Services, backup: Backup): RestorePlan {
     customProducts: planMerge(services.customProducts, backup.customProducts),
     favorites: planMerge(services.favorites, backup.favorites),
     feedbackReports: planMerge(services.feedbackReports, backup.feedbackReports),
-    // For a sheet that the phone already has, the local progress takes precedence, even if absent.
     loadProgress: planMerge(
       services.loadProgress,
-      backup.loadProgress.filter(({ id }) => !services.sheets.state.getState().records.has(id)),
+      backup.loadProgress.filter((progress) => !isOwnedByLocalLog(services, progress)),
     ),
   };
 }

@@ -61,8 +61,15 @@ test('a phone in use keeps its units, profile and mix', async () => {
   expect(await collectBackup(services)).toMatchObject({ unitSystem: 'us', profile, mix });
 });
 
-test('a sheet that the phone has does not get its earlier load progress back', async () => {
+test('a sheet that the phone has gets the load progress from the backup', async () => {
   await services.sheets.saveRecord(createSheet());
+  await restoreBackup(services, fullBackup);
+  expect(await loadRecords(services.loadProgress)).toEqual(fullBackup.loadProgress);
+});
+
+test('load progress that one of the phone’s logs took over is not restored', async () => {
+  const [{ id, updatedAt }] = fullBackup.loadProgress;
+  await services.logs.saveRecord(createLog({ mixSheetId: id, updatedAt }));
   await restoreBackup(services, fullBackup);
   expect(await loadRecords(services.loadProgress)).toEqual([]);
 });

@@ -10,12 +10,11 @@ import { compareStrings } from '../../utils/compareStrings';
 import { ExactDecimal } from '../../utils/decimal';
 import type { FormatOptions } from '../../utils/FormatOptions';
 import { MISSING_VALUE_TEXT } from '../../utils/labeledValue';
-import { AREA, formatQuantity } from '../../utils/quantities';
 import { formatCount, formatInteger, joinParts } from '../../utils/text';
 import { createTimestamp, formatDateTime } from '../../utils/timestamps';
 import { formatDateRange, type DateRange } from '../logs/logFilter';
 import type { LogLine } from '../logs/logSchema';
-import { sumAreaAc, type LogSummary } from '../logs/logSummaries';
+import { formatTotalArea, type LogSummary } from '../logs/logSummaries';
 import { calculateLineTotal } from '../logs/logTotals';
 import type { Document, TableCell } from './Document';
 import { buildLogDocument } from './logDocument';
@@ -54,7 +53,13 @@ function buildProductTotalRow(uses: readonly ProductUse[], options: FormatOption
     { text: product?.name ?? '', details: [product?.isRestrictedUse && 'Restricted use'] },
     { text: joinParts([...registrationNumbers], ', ') || '–' },
     { text: formatInteger(uses.length) },
-    { text: formatQuantity(sumAreaAc(uses.map(({ summary }) => summary)), AREA, options) },
+    {
+      text:
+        formatTotalArea(
+          uses.map(({ summary }) => summary),
+          options,
+        ) ?? MISSING_VALUE_TEXT,
+    },
     {
       text: total ? formatCompoundAmount(total, options) : MISSING_VALUE_TEXT,
       details: [
@@ -82,7 +87,7 @@ async function buildSummaryDocument(
 
   const values = [
     { label: 'Records', value: formatInteger(summaries.length) },
-    { label: 'Area treated', value: formatQuantity(sumAreaAc(summaries), AREA, options) },
+    { label: 'Area treated', value: formatTotalArea(summaries, options) },
     { label: 'Products', value: formatInteger(rows.length) },
     {
       label: 'Records with details missing',

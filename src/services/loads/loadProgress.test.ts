@@ -12,6 +12,7 @@ import {
   listCurrentSteps,
   reconcileProgress,
   replanRemainingLoads,
+  sumCurrentMixLoads,
   undoStep,
 } from './loadProgress';
 
@@ -111,8 +112,31 @@ describe('replanning', () => {
   });
 
   test('does not count the residual volume a second time', () => {
-    const progress = replanRemainingLoads(twoLoads, createPlan({ residualVolumeGal: '150' }));
+    const plan = createPlan({ residualVolumeGal: '150' });
+    const oneLoad = completeSteps(STEPS_PER_LOAD, createLoadProgress(plan));
+    const progress = replanRemainingLoads(oneLoad, { ...plan, fieldSizeAc: '120' });
     expect(listAmountTexts(progress)).toEqual(['150 gal', '5 gal', 'to 300 gal']);
+  });
+
+  describe('with a residual volume entered after two loads', () => {
+    const progress = replanRemainingLoads(twoLoads, createPlan({ residualVolumeGal: '150' }));
+
+    test('doses only the rest of the next load', () => {
+      expect(listAmountTexts(progress)).toEqual(['to 225 gal', '2 gal 2 qt', 'to 300 gal']);
+    });
+
+    test('ends with exactly the field mixed', () => {
+      const allLoads = completeSteps(4 * STEPS_PER_LOAD, progress);
+      expect(sumCurrentMixLoads(allLoads)).toEqual({ loadCount: 6, areaAc: '100' });
+    });
+  });
+
+  test('leaves the loads mixed at other rates out of the total for a record', () => {
+    const progress = replanRemainingLoads(twoLoads, createPlan({ lines: [createLine('24')] }));
+    expect(sumCurrentMixLoads(completeSteps(STEPS_PER_LOAD, progress))).toEqual({
+      loadCount: 1,
+      areaAc: '20',
+    });
   });
 
   test('leaves nothing to mix if the field shrank below the mixed area', () => {

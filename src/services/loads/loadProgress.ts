@@ -5,32 +5,38 @@ import { formatInteger } from '../../utils/text';
 import { calculateJob, type Job } from '../sheets/calculateSheet';
 import { extractPlan, type SheetPlan } from '../sheets/sheetSchema';
 import { listLoadSteps, type LoadStep } from './listLoadSteps';
-import type { LoadProgress } from './loadProgressSchema';
+import type { LoadProgress, LoadTotal } from './loadProgressSchema';
+
+const NO_LOADS: LoadTotal = { loadCount: 0, areaAc: '0' };
 
 export function createLoadProgress(plan: SheetPlan): LoadProgress {
   return {
     plan: extractPlan(plan),
-    priorLoadCount: 0,
-    priorAreaAc: '0',
+    priorLoads: NO_LOADS,
+    otherMixLoads: NO_LOADS,
+    carryoverVolumeGal: '0',
     completedLoadCount: 0,
     completedStepCount: 0,
   };
 }
 
-/** The job for the area that was still unmixed when `progress.plan` was adopted. */
-function calculateRemainingJob({ plan, priorLoadCount, priorAreaAc }: LoadProgress): Job {
-  if (priorLoadCount === 0) return calculateJob(plan);
-  const isCovered = roundResidue(priorAreaAc).gte(roundResidue(plan.fieldSizeAc));
-  const fieldSizeAc = isCovered ? '0' : ExactDecimal.sub(plan.fieldSizeAc, priorAreaAc).toString();
-  return calculateJob({ ...plan, fieldSizeAc, residualVolumeGal: '0' });
+/** The job for the area that was still unsprayed when `progress.plan` was adopted. */
+function calculateRemainingJob({ plan, priorLoads, carryoverVolumeGal }: LoadProgress): Job {
+  if (priorLoads.loadCount === 0) return calculateJob(plan);
+
+  const isCovered = roundResidue(priorLoads.areaAc).gte(roundResidue(plan.fieldSizeAc));
+  const unmixedAreaAc = isCovered ? 0 : ExactDecimal.sub(plan.fieldSizeAc, priorLoads.areaAc);
+  const carryoverAreaAc = ExactDecimal.div(carryoverVolumeGal, plan.sprayVolumeGpa);
+  const fieldSizeAc = carryoverAreaAc.plus(unmixedAreaAc).toString();
+  return calculateJob({ ...plan, fieldSizeAc, residualVolumeGal: carryoverVolumeGal });
 }
 
 export function countMixedLoads(progress: LoadProgress): number {
-  return progress.priorLoadCount + progress.completedLoadCount;
+  return progress.priorLoads.loadCount + progress.completedLoadCount;
 }
 
 export function countAllLoads(progress: LoadProgress): number {
-  return progress.priorLoadCount + calculateRemainingJob(progress).tankCount;
+  return progress.priorLoads.loadCount + calculateRemainingJob(progress).tankCount;
 }
 
 /** "Load 2 of 3" for the `prefix` "Load". */
@@ -66,7 +72,22 @@ export function calculateMixedAreaAc(progress: LoadProgress): Decimal {
     volumeGal = volumeGal.plus(group.fillVolumeGal.times(loadCount));
     uncountedLoadCount -= loadCount;
   }
-  return volumeGal.div(job.sprayVolumeGpa).plus(progress.priorAreaAc);
+  // The carryover is part of the first load, but `priorLoads` already counts it.
+  const addedVolumeGal = ExactDecimal.max(0, volumeGal.minus(progress.carryoverVolumeGal));
+  return addedVolumeGal.div(job.sprayVolumeGpa).plus(progress.priorLoads.areaAc);
+}
+
+/** The loads mixed with the current products and rates. Null if there are none. */
+export function sumCurrentMixLoads(progress: LoadProgress): LoadTotal | null {
+  const loadCount = countMixedLoads(progress) - progress.otherMixLoads.loadCount;
+  const areaAc = calculateMixedAreaAc(progress).minus(progress.otherMixLoads.areaAc).toString();
+  return loadCount === 0 ? null : { loadCount, areaAc };
+}
+
+/** Null unless a load is partly mixed. */
+export function formatPartialLoadWarning(progress: LoadProgress | null): string | null {
+  if (!progress || progress.completedStepCount === 0) return null;
+  return `Load ${countMixedLoads(progress) + 1} is only partly mixed, and finishing clears its checked steps.`;
 }
 
 export function completeStep(progress: LoadProgress): LoadProgress {
@@ -96,13 +117,25 @@ export function undoStep(progress: LoadProgress): LoadProgress {
   return { ...previousLoad, completedStepCount: listCurrentSteps(previousLoad).length - 1 };
 }
 
+/** A newly entered residual volume is in the tank now. An unchanged one is used once. */
+function getCarryoverVolumeGal(progress: LoadProgress, { residualVolumeGal }: SheetPlan): string {
+  if (residualVolumeGal !== progress.plan.residualVolumeGal) return residualVolumeGal;
+  return progress.completedLoadCount === 0 ? progress.carryoverVolumeGal : '0';
+}
+
 /** Plans the unmixed area with `plan`. Returns `progress` itself while a load is partly mixed. */
 export function replanRemainingLoads(progress: LoadProgress, plan: SheetPlan): LoadProgress {
   if (progress.completedStepCount > 0) return progress;
+  const priorLoads = {
+    loadCount: countMixedLoads(progress),
+    areaAc: calculateMixedAreaAc(progress).toString(),
+  };
+  if (priorLoads.loadCount === 0) return createLoadProgress(plan);
   return {
     ...createLoadProgress(plan),
-    priorLoadCount: countMixedLoads(progress),
-    priorAreaAc: calculateMixedAreaAc(progress).toString(),
+    priorLoads,
+    otherMixLoads: haveSameMix(progress.plan, plan) ? progress.otherMixLoads : priorLoads,
+    carryoverVolumeGal: getCarryoverVolumeGal(progress, plan),
   };
 }
 

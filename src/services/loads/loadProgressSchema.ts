@@ -5,12 +5,22 @@ import { timestampSchema } from '../../utils/timestamps';
 import { sheetPlanSchema } from '../sheets/sheetSchema';
 import type { RecordFormat } from '../storage/recordFormat';
 
+export const loadTotalSchema = z.object({
+  loadCount: z.int().nonnegative(),
+  areaAc: decimalStringSchema,
+});
+
+export type LoadTotal = z.infer<typeof loadTotalSchema>;
+
 export const loadProgressSchema = z.object({
   /** The copy that the steps come from, so that editing the sheet cannot change a completed step. */
   plan: sheetPlanSchema,
-  /** The loads mixed under earlier plans, and the area that they cover. */
-  priorLoadCount: z.int().nonnegative(),
-  priorAreaAc: decimalStringSchema,
+  /** The loads mixed under earlier plans. */
+  priorLoads: loadTotalSchema,
+  /** Those of `priorLoads` that had other products or rates than `plan`. */
+  otherMixLoads: loadTotalSchema,
+  /** The part of `priorLoads` that was still in the tank when `plan` was adopted. */
+  carryoverVolumeGal: decimalStringSchema,
   /** The loads mixed under `plan`. */
   completedLoadCount: z.int().nonnegative(),
   /** Within the current load. */

@@ -3,7 +3,9 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { DELETED_LOG_RETENTION_DAYS } from '../../config/limits';
 import { createLaterTimestamp } from '../../utils/timestamps';
 import type { Services } from '../createServices';
+import { saveLoadProgress } from '../loads/saveLoadProgress';
 import type { UpdateResult } from '../storage/createCollectionStore';
+import { loadActiveLog } from './activeLog';
 import type { Log } from './logSchema';
 import { finishTimer } from './logTransitions';
 import { syncReminders } from './reminders';
@@ -11,8 +13,18 @@ import { updateLog } from './updateLog';
 
 export type DeletedLog = Log & { deletedAt: string };
 
+/** Deleting a log does not empty the tank, so its sheet takes the checked steps back. */
+async function returnProgressToSheet(services: Services, logId: string): Promise<UpdateResult> {
+  const log = await loadActiveLog(services);
+  if (log?.id !== logId || !log.mixSheetId || !log.loadProgress) return { kind: 'saved' };
+  return saveLoadProgress(services, { kind: 'sheet', id: log.mixSheetId }, log.loadProgress);
+}
+
 /** An active log is finished first, so that restoring it cannot create a second active log. */
 export async function deleteLog(services: Services, logId: string): Promise<UpdateResult> {
+  const progressResult = await returnProgressToSheet(services, logId);
+  if (progressResult.kind !== 'saved') return progressResult;
+
   const result = await updateLog(services, logId, (log) => ({
     ...finishTimer(log),
     deletedAt: createLaterTimestamp(log.updatedAt),

@@ -65,7 +65,12 @@ test('an interval of 0 ends with the job', () => {
 
 test('a time picked for a record from another zone is in that zone', () => {
   expect(
-    convertWallClockToLogTime(createChicagoLog(), new Date(2026, 5, 10, 22, 5, 30), US_OPTIONS),
+    convertWallClockToLogTime(
+      createChicagoLog(),
+      '2026-06-10T21:45:00.000-05:00',
+      new Date(2026, 5, 10, 22, 5, 30),
+      US_OPTIONS,
+    ),
   ).toBe('2026-06-10T22:05:00.000-05:00');
 });
 
@@ -80,4 +85,16 @@ test.each([
   expect(describeLogLine(createLogLine(rate, rateUnit), details, US_OPTIONS).total?.text).toBe(
     expected,
   );
+});
+
+test('an edited time in another zone keeps its own UTC offset, not that of the start', () => {
+  const wallClock = new Date(2026, 10, 1, 3, 15);
+  expect(
+    convertWallClockToLogTime(
+      createChicagoLog(),
+      '2026-11-01T03:00:00.000-06:00',
+      wallClock,
+      US_OPTIONS,
+    ),
+  ).toBe('2026-11-01T03:15:00.000-06:00');
 });

@@ -4,7 +4,7 @@ import { MAX_ADDRESS_LENGTH, MAX_MIX_PRODUCT_COUNT, MAX_NOTES_LENGTH } from '../
 import { decimalStringSchema } from '../../utils/decimal';
 import { createTextSchema, nameSchema } from '../../utils/textSchemas';
 import { timestampSchema } from '../../utils/timestamps';
-import { loadProgressSchema } from '../loads/loadProgressSchema';
+import { loadProgressSchema, loadTotalSchema } from '../loads/loadProgressSchema';
 import { profileSchema } from '../settings/profileSchema';
 import { sheetLineSchema, sheetPlanSchema } from '../sheets/sheetSchema';
 import type { RecordFormat } from '../storage/recordFormat';
@@ -61,7 +61,7 @@ export const logSchema = z.object({
   notes: z.string().max(MAX_NOTES_LENGTH),
   /** Present only while the log is active; Finish reduces it to `mixedLoads`. */
   loadProgress: loadProgressSchema.nullable(),
-  mixedLoads: z.object({ loadCount: z.int().positive(), areaAc: decimalStringSchema }).nullable(),
+  mixedLoads: loadTotalSchema.nullable(),
   corrections: z.array(correctionSchema),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,

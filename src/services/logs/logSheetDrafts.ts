@@ -12,6 +12,14 @@ export function duplicateLogPlan({ sheetCopy, lines, details }: Log): SheetDraft
   });
 }
 
+/** The spray that was mixed but not applied, up to one tank. Null if there is none. */
+export function calculateUnusedVolumeGal({ mixedLoads, sheetCopy, details }: Log): string | null {
+  if (!mixedLoads || !sheetCopy || details.areaTreatedAc === null) return null;
+  const unusedAreaAc = ExactDecimal.sub(mixedLoads.areaAc, details.areaTreatedAc);
+  const volumeGal = unusedAreaAc.times(sheetCopy.sprayVolumeGpa).toDecimalPlaces(20);
+  return volumeGal.gt(0) ? ExactDecimal.min(volumeGal, sheetCopy.tankSizeGal).toString() : null;
+}
+
 /** The part of the planned field that `log` did not treat. Null if there is none. */
 export function createRemainderDraft(log: Log): (SheetDraft & { fieldSizeAc: string }) | null {
   const { fieldName, areaTreatedAc } = log.details;

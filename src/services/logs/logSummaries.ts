@@ -1,5 +1,7 @@
 import { groupItems, memoizeByReference } from '../../utils/collections';
 import { createSearchText } from '../../utils/createQueryMatcher';
+import type { FormatOptions } from '../../utils/FormatOptions';
+import { AREA, formatQuantity } from '../../utils/quantities';
 import { getCalendarDate } from '../../utils/timestamps';
 import { listMissingDetails } from './listMissingDetails';
 import type { Log } from './logSchema';
@@ -55,6 +57,15 @@ export const listLogSummaries = memoizeByReference(
 
 export function sumAreaAc(summaries: readonly LogSummary[]): number {
   return summaries.reduce((totalAc, { areaAc }) => totalAc + areaAc, 0);
+}
+
+/** Null if none of the logs has an area. */
+export function formatTotalArea(
+  summaries: readonly LogSummary[],
+  options: FormatOptions,
+): string | null {
+  const areaAc = sumAreaAc(summaries);
+  return areaAc === 0 ? null : formatQuantity(areaAc, AREA, options);
 }
 
 /** Groups by "2026-06", keeping the order of `summaries`. */

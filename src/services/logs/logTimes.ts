@@ -46,23 +46,27 @@ export function getEarliestHarvestTimeMs(log: Log): number | null {
 
 /**
  * Expresses an instant in the log's time zone. The phone knows the daylight saving rules of its own
- * zone only, so for a log from another zone the offset at Start applies.
+ * zone only, so for a log from another zone the offset at its end applies.
  */
 export function createLogTimestamp(log: Log, timeMs: number, options: FormatOptions): string {
   if (log.timeZone === options.timeZone) return createTimestamp(new Date(timeMs));
-  return createTimestampAtOffset(timeMs, getUtcOffset(getStartTime(log)));
+  return createTimestampAtOffset(timeMs, getUtcOffset(getEndTime(log) ?? getStartTime(log)));
 }
 
-/** Reads the local fields of `wallClock`, to the minute, as a time in the log's time zone. */
+/**
+ * Reads the local fields of `wallClock`, to the minute, as a time in the log's time zone. For a log
+ * from another zone, the offset of `previousTimestamp`, the value being edited, applies.
+ */
 export function convertWallClockToLogTime(
   log: Log,
+  previousTimestamp: string,
   wallClock: Date,
   options: FormatOptions,
 ): string {
   const timestamp = createTimestamp(startOfMinute(wallClock));
   return log.timeZone === options.timeZone
     ? timestamp
-    : replaceUtcOffset(timestamp, getUtcOffset(getStartTime(log)));
+    : replaceUtcOffset(timestamp, getUtcOffset(previousTimestamp));
 }
 
 /** Sets the start of `segment`. A `start` on another day moves the end too, keeping the duration. */

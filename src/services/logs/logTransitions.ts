@@ -1,6 +1,6 @@
 /** Each transition returns its argument if the log is in another state, so a repeat is harmless. */
 import { createTimestamp } from '../../utils/timestamps';
-import { calculateMixedAreaAc, countMixedLoads } from '../loads/loadProgress';
+import { sumCurrentMixLoads } from '../loads/loadProgress';
 import { isActiveLog, type Log, type Segment } from './logSchema';
 
 function closeSegments(segments: readonly Segment[], timestamp: string): Segment[] {
@@ -9,14 +9,6 @@ function closeSegments(segments: readonly Segment[], timestamp: string): Segment
     start,
     end: end ?? (Date.parse(timestamp) < Date.parse(start) ? start : timestamp),
   }));
-}
-
-function summarizeLoads({ loadProgress }: Log): Log['mixedLoads'] {
-  if (!loadProgress || countMixedLoads(loadProgress) === 0) return null;
-  return {
-    loadCount: countMixedLoads(loadProgress),
-    areaAc: calculateMixedAreaAc(loadProgress).toString(),
-  };
 }
 
 export function startTimer(log: Log): Log {
@@ -45,6 +37,6 @@ export function finishTimer(log: Log, timestamp = createTimestamp()): Log {
     status: 'finished',
     segments: closeSegments(log.segments, timestamp),
     loadProgress: null,
-    mixedLoads: summarizeLoads(log),
+    mixedLoads: log.loadProgress && sumCurrentMixLoads(log.loadProgress),
   };
 }

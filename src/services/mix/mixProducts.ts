@@ -18,9 +18,19 @@ export function isCustomOrder(products: readonly Product[]): boolean {
   return sortProductsByMixRank(products).some(({ id }, index) => id !== products[index]?.id);
 }
 
+/** A corrected copy that keeps its original's name counts as the same product. */
+export function findDuplicate(products: readonly Product[], product: Product): Product | undefined {
+  const getOriginalId = ({ id, originalProductId }: Product): string => originalProductId ?? id;
+  return products.find(
+    (other) =>
+      other.id === product.id ||
+      (getOriginalId(other) === getOriginalId(product) && other.name === product.name),
+  );
+}
+
 /** Returns `products` itself if the mix is full or already holds `product`. */
 export function addProduct(products: Product[], product: Product): Product[] {
-  const isDuplicate = products.some(({ id }) => id === product.id);
+  const isDuplicate = findDuplicate(products, product) !== undefined;
   if (isDuplicate || products.length >= MAX_MIX_PRODUCT_COUNT) return products;
   if (!isCustomOrder(products)) return sortProductsByMixRank([...products, product]);
 

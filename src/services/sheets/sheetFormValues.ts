@@ -86,7 +86,7 @@ export function duplicateSheet({
  * Returns one line for each of `products`, keeping what was typed for it. A custom copy takes the
  * line of its original only if it replaces that original.
  */
-export function alignLinesWithProducts<Line extends RateInput>(
+export function alignLinesWithProducts<Line extends { product: Product }>(
   lines: readonly Line[],
   products: readonly Product[],
   createLine: (product: Product) => Line,

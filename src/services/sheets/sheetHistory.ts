@@ -10,7 +10,7 @@ import type { Sheet, SheetLine, SheetPlan } from './sheetSchema';
 export interface SheetHistory {
   /** Most recently saved first. */
   sheets: Sheet[];
-  /** The latest sheet of each named field. */
+  /** The latest sheet of each named field and size, since a job may cover part of a field. */
   fieldSheets: Sheet[];
   lastLinesByProductId: ReadonlyMap<string, SheetLine>;
 }
@@ -33,7 +33,10 @@ export const getSheetHistory = memoizeByReference(
     );
     return {
       sheets,
-      fieldSheets: removeDuplicates(namedFieldSheets, ({ fieldName }) => fieldName.toLowerCase()),
+      fieldSheets: removeDuplicates(
+        namedFieldSheets,
+        ({ fieldName, fieldSizeAc }) => `${fieldName.toLowerCase()}\n${fieldSizeAc}`,
+      ),
       lastLinesByProductId: new Map(lastLines.map((line) => [line.product.id, line])),
     };
   },
