@@ -24,7 +24,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { useDialogs } from '../ui/DialogProvider';
 import { FormScreen } from '../ui/Screen';
-import { useExclusiveAction } from '../ui/useExclusiveAction';
+import { useExclusiveRunner } from '../ui/useExclusiveAction';
 import { CustomProductFields } from './CustomProductFields';
 import { useCatalog } from './useCatalog';
 
@@ -38,7 +38,7 @@ export function CustomProductScreen({
   const services = useServices();
   const runWrite = useWrite();
   const { confirmAction } = useDialogs();
-  const { runAction } = useExclusiveAction();
+  const runAction = useExclusiveRunner();
   const { products: selectedProducts, updateProducts, toggleProduct } = useProductList(listName);
   const catalogIngredients = getIngredients(useCatalog().products);
 

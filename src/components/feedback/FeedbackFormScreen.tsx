@@ -24,7 +24,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { Field } from '../ui/Field';
 import { FormScreen } from '../ui/Screen';
 import { Text } from '../ui/Text';
-import { useExclusiveAction } from '../ui/useExclusiveAction';
+import { useExclusiveRunner } from '../ui/useExclusiveAction';
 import { FEEDBACK_STATUSES } from './feedbackStatuses';
 
 interface ProductChoicesProps {
@@ -82,7 +82,7 @@ function Confirmation({ status }: Pick<FeedbackReport, 'status'>): ReactNode {
 export function FeedbackFormScreen(): ReactNode {
   const services = useServices();
   const runWrite = useWrite();
-  const { runAction } = useExclusiveAction();
+  const runAction = useExclusiveRunner();
   const mixProducts = useStore(services.mix.state);
   const [id] = useState(() => services.device.generateId());
   const report = useStore(services.feedbackReports.state, ({ records }) => records.get(id));

@@ -17,14 +17,14 @@ import { ListCardItem, type ListPosition } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { SearchScreen } from '../ui/Screen';
-import { useExclusiveAction } from '../ui/useExclusiveAction';
+import { useExclusiveRunner } from '../ui/useExclusiveAction';
 import { useDraftLogCreation } from './useDraftLogCreation';
 
 export function NewLogScreen({ navigation, route }: ScreenProps<'NewLog'>): ReactNode {
   const services = useServices();
   const options = useFormatOptions();
   const saveDraftLog = useDraftLogCreation();
-  const { runAction } = useExclusiveAction();
+  const runAction = useExclusiveRunner();
   const { records, loadStatus } = useCollection(services.sheets);
   const { sheets } = getSheetHistory(records);
 

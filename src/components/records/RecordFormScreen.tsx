@@ -23,7 +23,7 @@ import { Button } from '../ui/Button';
 import { WrapRow } from '../ui/layout';
 import { FormScreen } from '../ui/Screen';
 import { Section } from '../ui/Section';
-import { useExclusiveAction } from '../ui/useExclusiveAction';
+import { useExclusiveRunner } from '../ui/useExclusiveAction';
 import { DetailTextField } from './DetailTextField';
 import { IntervalFields } from './IntervalFields';
 import { LineTotals } from './LineTotals';
@@ -44,7 +44,7 @@ export function RecordFormScreen({ navigation, route }: ScreenProps<'RecordForm'
   const services = useServices();
   const options = useFormatOptions();
   const runWrite = useWrite();
-  const { runAction } = useExclusiveAction();
+  const runAction = useExclusiveRunner();
 
   const isFinishing = mode === 'finish';
   const areaSuggestion = log.details.areaTreatedAc === null ? suggestArea(log) : null;

@@ -16,12 +16,12 @@ import type { ScreenProps } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { FormScreen } from '../ui/Screen';
 import { Text } from '../ui/Text';
-import { useExclusiveAction } from '../ui/useExclusiveAction';
+import { useExclusiveRunner } from '../ui/useExclusiveAction';
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
   const { profile } = useServices();
   const runWrite = useWrite();
-  const { runAction } = useExclusiveAction();
+  const runAction = useExclusiveRunner();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(profileSchema),
     defaultValues: profile.state.getState(),

@@ -20,7 +20,7 @@ import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { WrapRow } from '../ui/layout';
 import { FormScreen } from '../ui/Screen';
-import { useExclusiveAction } from '../ui/useExclusiveAction';
+import { useExclusiveRunner } from '../ui/useExclusiveAction';
 import { JobFields } from './JobFields';
 import { JobSuggestions } from './JobSuggestions';
 import { JobSummary } from './JobSummary';
@@ -45,7 +45,7 @@ function SheetEditor({ sheetId, draft, isSaved }: SheetEditorProps): ReactNode {
   const saveDraftLog = useDraftLogCreation();
   const openNewSheet = useOpenNewSheet();
   const savePlan = useSaveSheet(sheetId, draft.lines);
-  const { runAction } = useExclusiveAction();
+  const runAction = useExclusiveRunner();
 
   const form = useSheetForm(draft);
   const { values, plan } = form;

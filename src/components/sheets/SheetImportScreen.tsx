@@ -22,7 +22,7 @@ import { Column } from '../ui/layout';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
-import { useExclusiveAction } from '../ui/useExclusiveAction';
+import { useExclusiveRunner } from '../ui/useExclusiveAction';
 import { ValueList } from '../ui/ValueList';
 import { JobSummary } from './JobSummary';
 import { LineAmounts } from './LineAmounts';
@@ -34,7 +34,7 @@ export function SheetImportScreen({ navigation, route }: ScreenProps<'SheetImpor
   const options = useFormatOptions();
   const runWrite = useWrite();
   const confirmHazards = useHazardConfirmation();
-  const { runAction } = useExclusiveAction();
+  const runAction = useExclusiveRunner();
   const [sheetId] = useState(() => services.device.generateId());
   const job = calculateJob(plan);
   const products = listProducts(plan.lines);

@@ -14,7 +14,7 @@ import { Button } from '../ui/Button';
 import { useDialogs } from '../ui/DialogProvider';
 import { EmptyState } from '../ui/EmptyState';
 import { TabScreen } from '../ui/Screen';
-import { useExclusiveAction } from '../ui/useExclusiveAction';
+import { useExclusiveRunner } from '../ui/useExclusiveAction';
 import { SheetRow } from './SheetRow';
 import { SheetSearchList } from './SheetSearchList';
 
@@ -23,7 +23,7 @@ export function SheetsScreen(): ReactNode {
   const services = useServices();
   const options = useFormatOptions();
   const { showMessage } = useDialogs();
-  const { runAction } = useExclusiveAction();
+  const runAction = useExclusiveRunner();
   const { records, loadStatus } = useCollection(services.sheets);
   const { sheets } = getSheetHistory(records);
 

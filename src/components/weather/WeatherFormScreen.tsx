@@ -23,7 +23,7 @@ import { Field } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
 import { Grid } from '../ui/layout';
 import { FormScreen } from '../ui/Screen';
-import { useExclusiveAction } from '../ui/useExclusiveAction';
+import { useExclusiveRunner } from '../ui/useExclusiveAction';
 import { WindDirectionField } from './WindDirectionField';
 
 const SKY_CONDITIONS = ['Clear', 'Partly cloudy', 'Overcast', 'Fog', 'Light rain'];
@@ -33,7 +33,7 @@ export function WeatherFormScreen({ navigation, route }: ScreenProps<'WeatherFor
   const services = useServices();
   const options = useFormatOptions();
   const runWrite = useWrite();
-  const { runAction } = useExclusiveAction();
+  const runAction = useExclusiveRunner();
 
   const isFinished = log.status === 'finished';
   const { values, isDirty, setValue } = useLiveForm(() =>
