@@ -84,3 +84,7 @@ test('the social summary has no field name, sheet name or rate', () => {
     'Tank mix for 100 ac in 5 loads: Test Product. Always read the label. Planned with Tankside.',
   );
 });
+
+test('the first water leaves room for liquids that fill most of the load', () => {
+  expect(renderSheetText({ lines: [createLine('80', 'pct_vv')] })).toContain('First water: 60 gal');
+});

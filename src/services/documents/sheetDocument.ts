@@ -3,13 +3,14 @@ import { AREA, formatQuantity, VOLUME } from '../../utils/quantities';
 import { formatCount, formatInteger, joinParts } from '../../utils/text';
 import { formatDate } from '../../utils/timestamps';
 import { FORMULATION_LABELS } from '../catalog/productLabels';
+import { describeLoadStep } from '../loads/describeLoadStep';
+import { listLoadSteps } from '../loads/listLoadSteps';
 import type { PrecautionMatch } from '../mix/findPrecautions';
 import {
   formatPrecautionTitle,
   getOrderTitle,
   LABEL_REMINDER,
   TOP_UP_STEP_TEXT,
-  WATER_STEP_TEXT,
 } from '../mix/mixLabels';
 import { calculateJob, type Job } from '../sheets/calculateSheet';
 import {
@@ -24,7 +25,7 @@ import { formatRate } from '../sheets/rates';
 import { getSheetTitle, listProducts, type Sheet, type SheetLine } from '../sheets/sheetSchema';
 import type { Document, DocumentSection, TableCell } from './Document';
 
-const LOAD_INSTRUCTIONS = `${WATER_STEP_TEXT}. Add the products in the order below. ${TOP_UP_STEP_TEXT}.`;
+const LOAD_INSTRUCTIONS = `Run in the first water and start agitation. Add the products in the order below. ${TOP_UP_STEP_TEXT}.`;
 
 function buildJobSection(job: Job, options: FormatOptions): DocumentSection {
   const total = `${formatInteger(job.tankCount)} (${formatQuantity(job.totalVolumeGal, VOLUME, options)} in all)`;
@@ -35,7 +36,11 @@ function buildJobSection(job: Job, options: FormatOptions): DocumentSection {
   };
 }
 
-function buildLoadsSection(job: Job, options: FormatOptions): DocumentSection {
+function buildLoadsSection(
+  job: Job,
+  lines: readonly SheetLine[],
+  options: FormatOptions,
+): DocumentSection {
   if (job.tankCount === 0) {
     return {
       title: NOTHING_TO_MIX_TITLE,
@@ -43,12 +48,17 @@ function buildLoadsSection(job: Job, options: FormatOptions): DocumentSection {
       text: describeCoveredJob(job, options),
     };
   }
+  const waterTexts = job.loadGroups.map((group) => {
+    const waterStep = listLoadSteps(lines, group, job).find(({ kind }) => kind === 'water');
+    return waterStep && describeLoadStep(waterStep, options).amountText;
+  });
   return {
     title: 'Loads',
     kind: 'table',
-    columns: ['Load', 'Fill to', 'Area per load'],
-    rows: describeLoadGroups(job, options).map((group) => [
+    columns: ['Load', 'First water', 'Fill to', 'Area per load'],
+    rows: describeLoadGroups(job, options).map((group, index) => [
       { text: `${group.rangeText}: ${group.label}` },
+      { text: waterTexts[index] ?? 'None' },
       { text: group.fillText, details: [group.residualText && `Includes ${group.residualText}`] },
       { text: group.areaText },
     ]),
@@ -100,7 +110,7 @@ export function buildSheetDocument(
     subtitle: joinParts([sheet.fieldName, formatDate(sheet.updatedAt)]),
     sections: [
       buildJobSection(job, options),
-      buildLoadsSection(job, options),
+      buildLoadsSection(job, sheet.lines, options),
       buildPrecautionsSection(matches),
       {
         title: 'Each load',
