@@ -1,4 +1,22 @@
+import type { Page } from '@playwright/test';
+
 import type { Tour } from './Tour';
+
+/** Writes invalid JSON to the preview's storage, which is idb-keyval's default store. */
+function storeCorruptValue(page: Page, storageKey: string): Promise<unknown> {
+  return page.evaluate(
+    (key) =>
+      new Promise((resolve) => {
+        const request = indexedDB.open('keyval-store');
+        request.onsuccess = () => {
+          const transaction = request.result.transaction('keyval', 'readwrite');
+          transaction.objectStore('keyval').put('{', key);
+          transaction.oncomplete = resolve;
+        };
+      }),
+    storageKey,
+  );
+}
 
 export const SHEET_TOURS: Record<string, Tour> = {
   async 'new-sheet'(app, visitState) {
@@ -46,6 +64,11 @@ export const SHEET_TOURS: Record<string, Tour> = {
     await visitState('load-options');
     await app.tapButton('Back', 'Discard', /^Longest names/);
     await visitState('19-products');
+    await app.tapButton('Edit products');
+    await visitState('products-and-order');
+    await app.tapButton('Add products');
+    await app.tapControl('checkbox', 'Zidua SC');
+    await visitState('mix-full');
   },
 
   async 'sheet-sharing'(app, visitState) {
@@ -64,6 +87,13 @@ export const SHEET_TOURS: Record<string, Tour> = {
     await app.tapButton('Close');
     await app.pickFile('Import', { ...file, text: file.text.slice(0, 500) });
     await visitState('import-error');
+    await app.openApp({ files: 'failed' });
+    await storeCorruptValue(app.page, 'sheet:corrupt');
+    await app.openTab('Sheets');
+    await app.expectText('1 saved item can’t be read');
+    await visitState('unreadable-record');
+    await app.tapButton('Actions for Soybean post, North 190', 'Share', 'Share…');
+    await visitState('file-failure');
   },
 
   async checklist(app, visitState) {
