@@ -16,24 +16,30 @@ function readOutputJson(filePath: string) {
   return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, filePath), 'utf8'));
 }
 
+function exportBundles(outputDirectory: string, ...flags: string[]) {
+  return runCommand(PROJECT_ROOT, ['expo', 'export', ...flags, '--output-dir', outputDirectory], {
+    EXPO_PUBLIC_API_URL: 'https://api.example.com',
+    TMPDIR: CACHE_DIRECTORY,
+  });
+}
+
 beforeAll(async () => {
   mkdirSync(CACHE_DIRECTORY, { recursive: true });
-  await runCommand(
-    PROJECT_ROOT,
-    ['expo', 'export', '--source-maps', '--dump-assetmap', '--output-dir', OUTPUT_DIRECTORY],
-    { EXPO_PUBLIC_API_URL: 'https://api.example.com', TMPDIR: CACHE_DIRECTORY },
-  );
+  await exportBundles(OUTPUT_DIRECTORY, '--source-maps', '--dump-assetmap');
+  // Without source maps the bytecode keeps its debug information, which makes it larger.
+  await exportBundles(path.join(OUTPUT_DIRECTORY, 'no-source-maps'));
 });
 
 afterAll(() => removeDirectory(OUTPUT_DIRECTORY));
 
 describe.each(['ios', 'android'])('the %s bundle', (platform) => {
-  function getBundlePath(): string {
-    return readOutputJson('metadata.json').fileMetadata[platform].bundle;
+  function getBundlePath(subdirectory = ''): string {
+    const { fileMetadata } = readOutputJson(path.join(subdirectory, 'metadata.json'));
+    return path.join(subdirectory, fileMetadata[platform].bundle);
   }
 
   test('is Hermes bytecode under 7 MB', () => {
-    const bundlePath = path.join(OUTPUT_DIRECTORY, getBundlePath());
+    const bundlePath = path.join(OUTPUT_DIRECTORY, getBundlePath('no-source-maps'));
 
     expect(path.extname(bundlePath)).toBe('.hbc');
     expect(statSync(bundlePath).size).toBeLessThan(MAX_BUNDLE_SIZE_BYTES);
@@ -47,12 +53,12 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
   });
 });
 
-test('the only fonts are those in assets/fonts and MaterialCommunityIcons', () => {
+test('the only fonts are those in assets/fonts', () => {
   const assets: { name: string; type: string }[] = Object.values(readOutputJson('assetmap.json'));
   const fontFileNames = assets
     .filter((asset) => ['ttf', 'otf'].includes(asset.type))
     .map((asset) => `${asset.name}.${asset.type}`);
   const appFontFileNames = readdirSync(FONTS_DIRECTORY).filter((name) => name.endsWith('.ttf'));
 
-  expect(fontFileNames.sort()).toEqual([...appFontFileNames, 'MaterialCommunityIcons.ttf'].sort());
+  expect(fontFileNames.sort()).toEqual(appFontFileNames.sort());
 });

@@ -1,10 +1,17 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactNode } from 'react';
 
+import { ICON_GLYPHS } from '../../config/icons';
 import type { ColorName } from '../../config/theme';
 import { useTheme } from './useTheme';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+export type IconName = keyof typeof ICON_GLYPHS;
+
+export const IconSet = createIconSet(
+  ICON_GLYPHS,
+  'MaterialCommunityIcons',
+  require('../../../assets/fonts/MaterialCommunityIcons.ttf'),
+);
 
 /** `isExpanded` is undefined for a control that opens another screen. */
 export function getDisclosureIcon(isExpanded: boolean | undefined): IconName {
@@ -21,5 +28,5 @@ interface IconProps {
 /** Decorative: the enclosing control or the adjacent text carries the meaning. */
 export function Icon({ name, color = 'textMuted', size = 24 }: IconProps): ReactNode {
   const { colors } = useTheme();
-  return <MaterialCommunityIcons aria-hidden name={name} color={colors[color]} size={size} />;
+  return <IconSet aria-hidden name={name} color={colors[color]} size={size} />;
 }

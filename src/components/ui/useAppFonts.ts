@@ -1,10 +1,10 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 
 import { FONTS } from '../../config/theme';
+import { IconSet } from './Icon';
 
 const FONT_FILES = {
-  ...MaterialCommunityIcons.font,
+  ...IconSet.font,
   [FONTS.regular]: require('../../../assets/fonts/Barlow-Regular.ttf'),
   [FONTS.medium]: require('../../../assets/fonts/Barlow-Medium.ttf'),
   [FONTS.semiBold]: require('../../../assets/fonts/Barlow-SemiBold.ttf'),
