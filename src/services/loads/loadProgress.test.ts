@@ -139,6 +139,13 @@ describe('replanning', () => {
     });
   });
 
+  test('keeps the loads mixed in another order in the total for a record', () => {
+    const lines = [createLine('32'), createLine('16', 'fl_oz_ac', { name: 'Other' })];
+    const oneLoad = completeSteps(STEPS_PER_LOAD + 1, createLoadProgress(createPlan({ lines })));
+    const progress = replanRemainingLoads(oneLoad, createPlan({ lines: lines.toReversed() }));
+    expect(sumCurrentMixLoads(progress)).toEqual({ loadCount: 1, areaAc: '20' });
+  });
+
   test('leaves nothing to mix if the field shrank below the mixed area', () => {
     expect(
       listCurrentSteps(replanRemainingLoads(twoLoads, createPlan({ fieldSizeAc: '30' }))),

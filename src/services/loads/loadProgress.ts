@@ -141,25 +141,29 @@ export function replanRemainingLoads(progress: LoadProgress, plan: SheetPlan): L
 
 const LOAD_SIZE_FIELDS = [
   'fieldSizeAc',
+  'sprayVolumeGpa',
   'tankSizeGal',
   'residualVolumeGal',
   'shouldEqualizeLoads',
 ] as const;
 
-function listRates({ lines }: SheetPlan): string[][] {
-  return lines.map(({ product, rate, rateUnit }) => [product.id, rate, rateUnit]);
+function listRates({ lines }: SheetPlan): string[] {
+  return lines.map(({ product, rate, rateUnit }) => `${product.id} ${rate} ${rateUnit}`);
 }
 
-/** True if both plans make the same spray, whatever the size of their loads. */
+/** True if both plans make the same spray, whatever their mixing order and load sizes. */
 export function haveSameMix(first: SheetPlan, second: SheetPlan): boolean {
   return (
-    first.sprayVolumeGpa === second.sprayVolumeGpa && isEqual(listRates(first), listRates(second))
+    first.sprayVolumeGpa === second.sprayVolumeGpa &&
+    isEqual(listRates(first).sort(), listRates(second).sort())
   );
 }
 
+/** True if both plans give the same steps, in the same order. */
 export function haveSameAmounts(first: SheetPlan, second: SheetPlan): boolean {
   return (
-    haveSameMix(first, second) && LOAD_SIZE_FIELDS.every((name) => first[name] === second[name])
+    isEqual(listRates(first), listRates(second)) &&
+    LOAD_SIZE_FIELDS.every((name) => first[name] === second[name])
   );
 }
 
