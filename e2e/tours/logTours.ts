@@ -38,6 +38,24 @@ export const LOG_TOURS: Record<string, Tour> = {
     await visitState('finish-details');
   },
 
+  async 'interrupted-job'(app, visitState) {
+    await app.openApp({ samples: '0' });
+    await app.openTab('Sheets');
+    await app.tapButton('Corn post, Home Quarter', 'Load the tank');
+    await app.tapButton('Added', 'Added', 'Added', 'Added', 'Added', 'Load is ready', 'Close');
+    await app.fillFields({ 'Rate of Callisto': '2.5' });
+    await app.tapButton('Start Spray Log', 'Start');
+    await visitState('mix-choice');
+    await app.tapButton(/^As loaded/, /^Load the tank/);
+    await visitState('sheet-diverged');
+    await app.tapButton('Close', 'Finish', 'Finish log');
+    await app.fillFields({ 'Area treated': '70' });
+    await app.tapButton('Save record', /^Plan the remaining/);
+    await visitState('residual-choice');
+    await app.tapButton('Yes, 150 gal', 'Load the tank');
+    await visitState('residual-check');
+  },
+
   async location(app, visitState) {
     await app.openApp({ samples: '0', location: 'pending' });
     await app.openTab('Logs');

@@ -16,9 +16,19 @@ import { useStackNavigation } from '../navigation/routes';
 import { useDialogs } from '../ui/DialogProvider';
 import { useActiveLogPrompt } from './useActiveLogPrompt';
 
-function describeMix({ lines, sprayVolumeGpa }: SheetPlan, options: FormatOptions): string {
+function listMixTexts({ lines, sprayVolumeGpa }: SheetPlan, options: FormatOptions): string[] {
   const rates = lines.map((line) => `${line.product.name} ${formatRate(line, options)}`);
-  return joinParts([...rates, formatQuantity(sprayVolumeGpa, VOLUME_PER_AREA, options)]);
+  return [...rates, `Spray volume ${formatQuantity(sprayVolumeGpa, VOLUME_PER_AREA, options)}`];
+}
+
+/** Lists what `plan` has and `otherPlan` does not, one entry a line. */
+function describeDifference(plan: SheetPlan, otherPlan: SheetPlan, options: FormatOptions): string {
+  const otherTexts = listMixTexts(otherPlan, options);
+  return (
+    listMixTexts(plan, options)
+      .filter((text) => !otherTexts.includes(text))
+      .join('\n') || 'Nothing extra'
+  );
 }
 
 interface LogLifecycle {
@@ -40,11 +50,15 @@ export function useLogLifecycle(log: Log): LogLifecycle {
       title: 'Which mix are you spraying?',
       message: 'The sheet changed after loading began. The record keeps the one you choose.',
       options: [
-        { value: progress.plan, title: 'As loaded', subtitle: describeMix(progress.plan, options) },
+        {
+          value: progress.plan,
+          title: 'As loaded',
+          subtitle: describeDifference(progress.plan, latestPlan, options),
+        },
         {
           value: latestPlan,
           title: 'As on the sheet now',
-          subtitle: describeMix(latestPlan, options),
+          subtitle: describeDifference(latestPlan, progress.plan, options),
         },
       ],
     });

@@ -28,7 +28,8 @@ export function Touchable({
         styles.target,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        // A busy control's label is its status, so it stays readable.
+        disabled && !props['aria-busy'] && styles.disabled,
       ]}
       {...props}
     />
